@@ -1,0 +1,60 @@
+import type Big from 'big.js';
+import type { CostCategory } from '@/api/records';
+import { compareText } from './collections';
+import type { CostLineInput } from './cost-line';
+import { calculatePercent, roundToCent, sumBy, ZERO } from './decimal';
+import type { PlanModel } from './plan-model';
+import { normaliseLabel } from './text';
+
+export interface CategoryCost {
+  /** Equal for costs that a breakdown adds together. */
+  key: string;
+  /** `combined` stands for budgets that are not itemised. */
+  category: CostCategory | 'combined';
+  /** The farmer's label, under `other` only. */
+  label: string | null;
+  amount: Big;
+}
+
+export interface CostBreakdownItem extends CategoryCost {
+  percent: Big | null;
+}
+
+function buildCategoryCost({ category, label }: CostLineInput, amount: Big): CategoryCost {
+  if (category !== 'other') return { key: category, category, label: null, amount };
+  return { key: `other:${normaliseLabel(label)}`, category, label: label.trim() || null, amount };
+}
+
+/** Returns each usable line's cost for the whole plan. Rounding the running total makes them add up to `totalCost`. */
+export function listCategoryCosts({ budgetCost, hectares }: PlanModel, totalCost: Big): CategoryCost[] {
+  if (budgetCost.lineCosts.length === 0)
+    return [{ key: 'combined', category: 'combined', label: null, amount: totalCost }];
+
+  const categoryCosts: CategoryCost[] = [];
+  let runningCostPerHa = ZERO;
+  let previousTotal = ZERO;
+  for (const { costLine, costPerHa } of budgetCost.lineCosts) {
+    if (!costPerHa) continue;
+    runningCostPerHa = runningCostPerHa.plus(costPerHa);
+    const runningTotal = roundToCent(runningCostPerHa.times(hectares));
+    categoryCosts.push(buildCategoryCost(costLine, runningTotal.minus(previousTotal)));
+    previousTotal = runningTotal;
+  }
+  return categoryCosts;
+}
+
+/** Adds the costs of `summaries` by category, with `other` split by label. Largest first, without zero amounts. */
+export function calculateCostBreakdown(summaries: readonly { categoryCosts: CategoryCost[] }[]): CostBreakdownItem[] {
+  const totalByKey = new Map<string, CategoryCost>();
+  for (const cost of summaries.flatMap(({ categoryCosts }) => categoryCosts)) {
+    const total = totalByKey.get(cost.key);
+    if (total) total.amount = total.amount.plus(cost.amount);
+    else totalByKey.set(cost.key, { ...cost });
+  }
+
+  const totals = [...totalByKey.values()].filter(({ amount }) => amount.gt(ZERO));
+  const totalCost = sumBy(totals, ({ amount }) => amount);
+  return totals
+    .map((total) => ({ ...total, percent: calculatePercent(total.amount, totalCost) }))
+    .sort((left, right) => right.amount.cmp(left.amount) || compareText(left.key, right.key));
+}

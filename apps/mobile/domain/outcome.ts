@@ -1,0 +1,73 @@
+import Big, { type BigSource } from 'big.js';
+import { adjustByPercent, clampToZero, roundToCent, ZERO } from './decimal';
+import { calculateCostPerHa, type PlanModel } from './plan-model';
+import { calculateSales, calculateShortfall } from './sales';
+
+/** Prices rise in a drought, so the default buy-out price is this far above the plan and locked prices. */
+export const BUY_OUT_PREMIUM_PERCENT = 30;
+
+/** An omitted value defaults to the plan's own. */
+export interface Scenario {
+  yieldPerHa?: BigSource;
+  /** The price of unsold tonnes. */
+  pricePerTonne?: BigSource | null;
+  buyOutPrice?: BigSource | null;
+}
+
+/** The amounts of one plan in one scenario. Rand totals are rounded to the cent. */
+export interface Outcome {
+  yieldPerHa: Big;
+  pricePerTonne: Big | null;
+  productionTonnes: Big;
+  unsoldTonnes: Big;
+  costPerHa: Big;
+  totalCost: Big;
+  contractedRevenue: Big;
+  revenue: Big | null;
+  profit: Big | null;
+  shortfallTonnes: Big;
+  hasShortfall: boolean;
+  /** The three buy-out figures are `null` without a shortfall. */
+  buyOutPrice: Big | null;
+  buyOutCost: Big | null;
+  profitAfterBuyOut: Big | null;
+}
+
+function calculateBuyOut(model: PlanModel, shortfallTonnes: Big, enteredPrice: Scenario['buyOutPrice']) {
+  const lockedPrice = model.contractTotals.averageLockedPrice;
+  if (!lockedPrice || shortfallTonnes.eq(ZERO)) return null;
+  const higherPrice = model.planPrice?.gt(lockedPrice) ? model.planPrice : lockedPrice;
+  const price = Big(enteredPrice ?? roundToCent(adjustByPercent(higherPrice, BUY_OUT_PREMIUM_PERCENT)));
+  return { price, cost: roundToCent(shortfallTonnes.times(clampToZero(price.minus(lockedPrice)))) };
+}
+
+export function calculateOutcome(model: PlanModel, scenario: Scenario = {}): Outcome {
+  const yieldPerHa = Big(scenario.yieldPerHa ?? model.yieldExpected);
+  const pricePerTonne = scenario.pricePerTonne == null ? model.planPrice : Big(scenario.pricePerTonne);
+  const sales = calculateSales(model.hectares.times(yieldPerHa), pricePerTonne, model.contractTotals);
+
+  const costPerHa = calculateCostPerHa(model, yieldPerHa);
+  const totalCost = roundToCent(costPerHa.times(model.hectares));
+  const revenue = sales.revenue && roundToCent(sales.revenue);
+  const profit = revenue && model.isBudgetComplete ? revenue.minus(totalCost) : null;
+
+  const shortfallTonnes = calculateShortfall(model.contractTotals.marketedTonnes, sales.productionTonnes);
+  const buyOut = calculateBuyOut(model, shortfallTonnes, scenario.buyOutPrice);
+
+  return {
+    yieldPerHa,
+    pricePerTonne,
+    productionTonnes: sales.productionTonnes,
+    unsoldTonnes: sales.unsoldTonnes,
+    costPerHa,
+    totalCost,
+    contractedRevenue: roundToCent(sales.contractedRevenue),
+    revenue,
+    profit,
+    shortfallTonnes,
+    hasShortfall: buyOut !== null,
+    buyOutPrice: buyOut && buyOut.price,
+    buyOutCost: buyOut && buyOut.cost,
+    profitAfterBuyOut: buyOut && profit && profit.minus(buyOut.cost),
+  };
+}

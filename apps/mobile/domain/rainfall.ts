@@ -1,0 +1,56 @@
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import type { Rainfall } from '@/api/records';
+import { parseCalendarDate, toCalendarDate, toYearMonth } from './calendar-date';
+import { groupBy } from './collections';
+import { isDateInSeason, type DateRange } from './season';
+
+export const MAX_DAILY_RAINFALL_MM = 500;
+
+/** The observations of one farm. */
+type Observations = readonly Pick<Rainfall, 'date' | 'mm'>[];
+
+export interface MonthlyRainfall {
+  /** `YYYY-MM`. */
+  month: string;
+  mm: number;
+}
+
+/** Adds whole tenths of a millimetre, the stored precision, so the total is exact. */
+export function sumRainfall(observations: Observations): number {
+  return observations.reduce((tenths, { mm }) => tenths + Math.round(mm * 10), 0) / 10;
+}
+
+function sumRainfallByPeriod(observations: Observations, getPeriod: (date: string) => string): Map<string, number> {
+  const groups = groupBy(observations, ({ date }) => getPeriod(date));
+  return new Map([...groups].map(([period, group]) => [period, sumRainfall(group)]));
+}
+
+export function sumRainfallByDate(observations: Observations): Map<string, number> {
+  return sumRainfallByPeriod(observations, (date) => date);
+}
+
+export function sumRainfallByMonth(observations: Observations): Map<string, number> {
+  return sumRainfallByPeriod(observations, toYearMonth);
+}
+
+function filterBySeason(observations: Observations, season: DateRange): Observations {
+  return observations.filter(({ date }) => isDateInSeason(date, season));
+}
+
+export function calculateSeasonRainfall(observations: Observations, season: DateRange): number {
+  return sumRainfall(filterBySeason(observations, season));
+}
+
+/** Returns every month of `season` in order, dry ones included. */
+export function calculateMonthlyRainfall(observations: Observations, season: DateRange): MonthlyRainfall[] {
+  const totalByMonth = sumRainfallByMonth(filterBySeason(observations, season));
+  return eachMonthOfInterval({ start: parseCalendarDate(season.startDate), end: parseCalendarDate(season.endDate) })
+    .map((firstDay) => toYearMonth(toCalendarDate(firstDay)))
+    .map((month) => ({ month, mm: totalByMonth.get(month) ?? 0 }));
+}
+
+/** Returns the dates whose observations add up to more than the daily limit, which two offline phones can cause. */
+export function findDatesOverLimit(observations: Observations): Set<string> {
+  const excessiveTotals = [...sumRainfallByDate(observations)].filter(([, mm]) => mm > MAX_DAILY_RAINFALL_MM);
+  return new Set(excessiveTotals.map(([date]) => date));
+}
