@@ -1,0 +1,46 @@
+import { type DynamicModule, Module, StandardSchemaValidationPipe, type Type } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { AccountModule } from './account/account.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { ApiErrorFilter } from './common/api-error.filter.js';
+import { ApiError, toFieldErrors } from './common/api-error.js';
+import { createLoggerModule } from './common/logging.js';
+import { createConfigModule, type Environment } from './config/environment.js';
+import { HealthModule } from './health/health.module.js';
+import { MarketModule } from './market/market.module.js';
+import { SyncModule } from './sync/sync.module.js';
+
+export interface AppOptions {
+  environment: Environment;
+  /** A global module that exports an implementation of each repository. */
+  persistenceModule: Type;
+}
+
+const validationPipe = new StandardSchemaValidationPipe({
+  exceptionFactory: (issues) => new ApiError('validation_failed', 'The request is invalid', toFieldErrors(issues)),
+});
+
+@Module({})
+export class AppModule {
+  static register({ environment, persistenceModule }: AppOptions): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [
+        createConfigModule(environment),
+        createLoggerModule(environment.LOG_LEVEL),
+        ScheduleModule.forRoot(),
+        persistenceModule,
+        AuthModule,
+        AccountModule,
+        SyncModule,
+        MarketModule,
+        HealthModule,
+      ],
+      providers: [
+        { provide: APP_FILTER, useClass: ApiErrorFilter },
+        { provide: APP_PIPE, useValue: validationPipe },
+      ],
+    };
+  }
+}

@@ -1,0 +1,38 @@
+import { ConfigModule } from '@nestjs/config';
+import { z } from 'zod';
+
+const DATABASE_URL_MESSAGE = 'Expected mysql://user:password@host:port/database';
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z
+      .url({ protocol: /^mysql$/, error: DATABASE_URL_MESSAGE, abort: true })
+      .refine((url) => new URL(url).pathname.length > 1, DATABASE_URL_MESSAGE),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+    AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(60),
+    OIDC_ISSUER: z.url({ protocol: /^https$/, error: 'Expected an https:// URL' }).optional(),
+    OIDC_CLIENT_ID: z.string().optional(),
+    OIDC_PROVIDER_NAME: z.string().max(40).optional(),
+  })
+  .refine(({ OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_PROVIDER_NAME }) => {
+    const values = [OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_PROVIDER_NAME];
+    return values.every(Boolean) || !values.some(Boolean);
+  }, 'Expected all or none of OIDC_ISSUER, OIDC_CLIENT_ID and OIDC_PROVIDER_NAME');
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** Validates `variables`. An empty variable counts as unset. */
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const nonEmptyEntries = Object.entries(variables).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+/** Serves `environment` through `ConfigService<Environment, true>`. */
+export function createConfigModule(environment: Environment) {
+  return ConfigModule.forRoot({ isGlobal: true, ignoreEnvFile: true, skipProcessEnv: true, load: [() => environment] });
+}

@@ -1,0 +1,116 @@
+import { Inject, Injectable } from '@nestjs/common';
+import type { Knex } from 'knex';
+import { KNEX } from '../database/knex.js';
+import { recordTables } from './record-table.js';
+import { type RecordType, recordTypes, type SyncRecord } from './record.schemas.js';
+import type {
+  ChangePage,
+  OwnerTransactionCallback,
+  RecordWrite,
+  SyncRepository,
+  SyncState,
+} from './sync.repository.js';
+import type { Change } from './sync.schemas.js';
+
+const pageCandidateQueries = recordTypes.map(
+  (recordType, typeIndex) => `(
+    select ${typeIndex} as type_index, synced_at from ${recordTables[recordType].name}
+    where owner_id = :ownerId and synced_at > :since order by synced_at limit :limit)`,
+);
+
+/** Finds, from the indexes alone, which tables have rows in a page and where the page ends in each. */
+const PAGE_BOUNDS_SQL = `
+  select type_index as typeIndex, max(synced_at) as maxSyncedAt
+  from (${pageCandidateQueries.join(' union all ')} order by synced_at limit :limit) as page
+  group by type_index order by type_index`;
+
+interface PageBound {
+  typeIndex: number;
+  maxSyncedAt: number;
+}
+
+@Injectable()
+export class MysqlSyncRepository implements SyncRepository {
+  constructor(@Inject(KNEX) private readonly knex: Knex) {}
+
+  runInOwnerTransaction<Result>(ownerId: string, callback: OwnerTransactionCallback<Result>): Promise<Result> {
+    return this.knex.transaction(async (transaction) => {
+      const repository = new MysqlSyncRepository(transaction);
+      return callback(repository, await repository.selectSyncState(ownerId).forUpdate());
+    });
+  }
+
+  async findSyncState(ownerId: string): Promise<SyncState | undefined> {
+    return this.selectSyncState(ownerId);
+  }
+
+  async updateLastSyncedAt(ownerId: string, lastSyncedAt: number): Promise<void> {
+    await this.knex('users').where({ id: ownerId }).update({ last_synced_at: lastSyncedAt });
+  }
+
+  findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]> {
+    return this.selectRecords(ownerId, recordType, (query) => query.whereIn('id', ids));
+  }
+
+  async upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void> {
+    const table = recordTables[recordType];
+    const columnNames = ['synced_at', ...table.columnNames];
+    const assignments = columnNames.filter((name) => name !== 'id').map((name) => `\`${name}\` = incoming.${name}`);
+    // The driver expands one nested array much faster than Knex's insert builder binds each value.
+    const rows = writes.map(({ record, syncedAt }) => [ownerId, syncedAt, ...table.toRow(record)]);
+    await this.knex.raw(
+      `insert into ?? (owner_id, ??) values ? as incoming on duplicate key update ${assignments.join()}`,
+      [table.name, columnNames, rows as Knex.Value],
+    );
+  }
+
+  readChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage> {
+    return this.knex.transaction(
+      (transaction) => new MysqlSyncRepository(transaction).selectChangePage(ownerId, since, limit),
+      { isolationLevel: 'repeatable read' },
+    );
+  }
+
+  async getEpoch(): Promise<string> {
+    const { epoch } = await this.knex('sync_epoch').first<{ epoch: string }>('epoch');
+    return epoch;
+  }
+
+  async updateEpoch(epoch: string): Promise<void> {
+    await this.knex('sync_epoch').update({ epoch });
+  }
+
+  /** The epoch is a subquery because FOR UPDATE would lock a joined row, and so serialize all owners. */
+  private selectSyncState(ownerId: string) {
+    return this.knex('users')
+      .where({ id: ownerId })
+      .first<SyncState | undefined>(
+        'last_synced_at as lastSyncedAt',
+        this.knex('sync_epoch').select('epoch').as('epoch'),
+      );
+  }
+
+  private async selectChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage> {
+    const [bounds] = await this.knex.raw<[PageBound[]]>(PAGE_BOUNDS_SQL, { ownerId, since, limit });
+    const changes: Change[] = [];
+    for (const { typeIndex, maxSyncedAt } of bounds) {
+      const recordType = recordTypes[typeIndex];
+      const records = await this.selectRecords(ownerId, recordType, (query) =>
+        query.whereBetween('synced_at', [since + 1, maxSyncedAt]).orderBy('synced_at'),
+      );
+      for (const record of records) changes.push({ recordType, record });
+    }
+    return { changes, maxSyncedAt: Math.max(since, ...bounds.map((bound) => bound.maxSyncedAt)) };
+  }
+
+  private async selectRecords(
+    ownerId: string,
+    recordType: RecordType,
+    addConditions: (query: Knex.QueryBuilder) => Knex.QueryBuilder,
+  ): Promise<SyncRecord[]> {
+    const table = recordTables[recordType];
+    const query = this.knex(table.name).select(table.columnNames).where({ owner_id: ownerId });
+    const rows: unknown[][] = await addConditions(query).options({ rowsAsArray: true, dateStrings: true });
+    return rows.map((row) => table.toRecord(ownerId, row));
+  }
+}

@@ -1,0 +1,45 @@
+import type { RecordType, SyncRecord } from './record.schemas.js';
+import type { Change } from './sync.schemas.js';
+
+// Every `syncedAt` is Unix time in microseconds, unique and increasing per owner.
+
+export interface SyncState {
+  epoch: string;
+  /** 0 until the owner's first record is stored. */
+  lastSyncedAt: number;
+}
+
+export interface RecordWrite {
+  record: SyncRecord;
+  syncedAt: number;
+}
+
+export interface ChangePage {
+  /** Ordered by record type, parents first, and then by `syncedAt`. */
+  changes: Change[];
+  /** The highest `syncedAt` in `changes`, or `since` when there are none. */
+  maxSyncedAt: number;
+}
+
+export type OwnerTransactionCallback<Result> = (
+  transaction: SyncRepository,
+  state: SyncState | undefined,
+) => Promise<Result>;
+
+/** Returned records omit their null fields. The state of an unknown owner is undefined. */
+export abstract class SyncRepository {
+  /** Locks the owner's user row, and commits the writes made through `transaction` unless `callback` throws. */
+  abstract runInOwnerTransaction<Result>(ownerId: string, callback: OwnerTransactionCallback<Result>): Promise<Result>;
+
+  abstract findSyncState(ownerId: string): Promise<SyncState | undefined>;
+  abstract updateLastSyncedAt(ownerId: string, lastSyncedAt: number): Promise<void>;
+
+  abstract findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]>;
+  /** `writes` must not be empty. Of two writes with one id, the later entry is kept. */
+  abstract upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void>;
+  /** Reads, from one snapshot, the `limit` records with the lowest `syncedAt` above `since`. */
+  abstract readChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage>;
+
+  abstract getEpoch(): Promise<string>;
+  abstract updateEpoch(epoch: string): Promise<void>;
+}

@@ -1,0 +1,6 @@
+import { prepareDatabase } from '../../dev/prepare-database.js';
+import { TEST_DATABASE_URL } from './test-database.js';
+
+export async function setup(): Promise<void> {
+  await prepareDatabase(TEST_DATABASE_URL, 'The tests need MySQL 8.4: start it, or set TEST_DATABASE_URL.');
+}
