@@ -1,0 +1,30 @@
+import { create as createAxios, type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { convertToApiError } from './api-error';
+
+export interface HttpClientOptions {
+  apiBaseUrl: string;
+  /** Replaces axios's transport. */
+  httpAdapter?: AxiosAdapter;
+}
+
+/** Rejects with an `ApiError`. */
+export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<AxiosResponse<Body>>;
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+export function createHttpClient({ apiBaseUrl, httpAdapter }: HttpClientOptions): SendRequest {
+  const client = createAxios({
+    baseURL: apiBaseUrl,
+    adapter: httpAdapter,
+    timeout: DEFAULT_TIMEOUT_MS,
+    // A captive portal or a carrier's out-of-data page answers 200 with HTML, which must fail the request.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false, clarifyTimeoutError: true },
+  });
+  client.interceptors.response.use(undefined, (error: unknown) => Promise.reject(convertToApiError(error)));
+  return (config) => client.request(config);
+}
+
+export async function fetchBody<Body>(sendRequest: SendRequest, config: AxiosRequestConfig): Promise<Body> {
+  return (await sendRequest<Body>(config)).data;
+}

@@ -1,0 +1,10 @@
+/** Returns a function that runs tasks one at a time, in order. A rejected task does not affect later ones. */
+export function createTaskQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
