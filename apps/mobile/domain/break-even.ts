@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { ZERO } from './decimal';
+import { divide, ZERO } from './decimal';
 import { calculateCostPerHa, type PlanModel } from './plan-model';
 
 /**
@@ -15,11 +15,11 @@ export function calculateBreakEvenYield(model: PlanModel, pricePerTonne: Big | n
   const contractMargin = contractValue.minus(costPerTonne.times(marketedTonnes));
   const uncoveredCost = fixedCostPerHa.times(hectares).minus(contractMargin);
   if (contractMargin.gt(ZERO) && uncoveredCost.lte(ZERO)) {
-    return fixedCostPerHa.times(marketedTonnes).div(contractMargin);
+    return divide(fixedCostPerHa.times(marketedTonnes), contractMargin);
   }
 
   if (!pricePerTonne || pricePerTonne.lte(costPerTonne)) return null;
   const marginPerTonne = pricePerTonne.minus(costPerTonne);
   // (marketedTonnes + uncoveredCost / marginPerTonne) / hectares, with one division.
-  return marketedTonnes.times(marginPerTonne).plus(uncoveredCost).div(marginPerTonne.times(hectares));
+  return divide(marketedTonnes.times(marginPerTonne).plus(uncoveredCost), marginPerTonne.times(hectares));
 }

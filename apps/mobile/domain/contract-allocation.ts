@@ -3,7 +3,7 @@ import type { Contract, CropPlan } from '@/api/records';
 import { compareText, groupBy } from './collections';
 import { getContractScope } from './contract';
 import { getCropKey } from './crop';
-import { clampToZero, sumBy, ZERO } from './decimal';
+import { clampToZero, sumBy, toScaledInteger, ZERO } from './decimal';
 import { ONE_KILOGRAM, sumContracts } from './sales';
 
 export interface AllocatedContract {
@@ -20,13 +20,13 @@ interface PlanWeight {
   weight: Big;
 }
 
-/** Hectares have 4 decimals and yields 3, so this scale makes every weight an integer. */
-const WEIGHT_SCALE = Big(1e7);
+/** Hectares have 4 decimals and yields 3, so no weight has more than this. */
+const WEIGHT_DECIMAL_COUNT = 7;
 
 /** Splits `tonnes` by weight into whole kilograms that add up: largest remainder first, ties by plan id. */
 function apportionTonnes(tonnes: Big, planWeights: readonly PlanWeight[]): Map<string, Big> {
   if (tonnes.eq(ZERO)) return new Map();
-  const scaleWeight = (weight: Big) => BigInt(weight.times(WEIGHT_SCALE).toFixed(0));
+  const scaleWeight = (weight: Big) => toScaledInteger(weight, WEIGHT_DECIMAL_COUNT);
   const totalKilograms = tonnes.times(1000).round().toNumber();
   const totalWeight = scaleWeight(sumBy(planWeights, ({ weight }) => weight));
 

@@ -1,12 +1,13 @@
 import Big from 'big.js';
+import { enumValues } from '@/api/generated/limits';
 import type { CostCategory, CostLine, FarmInputPrice, RecordDraft } from '@/api/records';
-import { takePercent } from './decimal';
+import { divide, takePercent } from './decimal';
 
 /** A stored cost line, or one that a form has not saved yet. */
 export type CostLineInput = RecordDraft<'costLine'>;
 
 /** In display order. */
-export const COST_CATEGORIES: readonly CostCategory[] = ['seed', 'fertiliser', 'lime', 'pestControl', 'fuel', 'other'];
+export const COST_CATEGORIES: readonly CostCategory[] = enumValues.CostCategory;
 
 const REQUIRED_FIELDS = {
   perHa: ['perHa'],
@@ -36,7 +37,7 @@ export function listMissingFields(line: CostLineInput): CostLineField[] {
 /** Returns the cost of `quantity` applied units, at `unitPrice` per `packSize` of them. */
 export function calculateQuantityCost(quantity: Big, unitPrice: number, packSize: number | null | undefined): Big {
   const cost = quantity.times(unitPrice);
-  return packSize && packSize !== 1 ? cost.div(packSize) : cost;
+  return packSize && packSize !== 1 ? divide(cost, packSize) : cost;
 }
 
 /** Returns the line's cost per hectare at expected yield, or `null` when an input is missing. */
@@ -51,10 +52,10 @@ export function calculateLineCostPerHa(line: CostLineInput, context: CostLineCon
       return line.perTonne == null ? null : context.yieldExpected.times(line.perTonne);
     case 'percentOfRevenue':
       if (line.revenuePercent == null || !context.expectedRevenue) return null;
-      return takePercent(context.expectedRevenue, line.revenuePercent).div(context.hectares);
+      return divide(takePercent(context.expectedRevenue, line.revenuePercent), context.hectares);
     case 'interest':
       if (line.annualInterestPercent == null || line.interestMonthCount == null || !context.principalPerHa) return null;
-      return takePercent(context.principalPerHa, line.annualInterestPercent).times(line.interestMonthCount).div(12);
+      return divide(takePercent(context.principalPerHa, line.annualInterestPercent).times(line.interestMonthCount), 12);
   }
 }
 

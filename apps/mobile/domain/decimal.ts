@@ -3,12 +3,29 @@ import Big, { type BigSource } from 'big.js';
 export const ZERO = Big(0);
 const ONE_PERCENT = Big('0.01');
 
-/** Quotients are cut at 20 decimals, so an exact half cent can arrive as 0.00499…9. Rounding here first restores it. */
+const QUOTIENT_DECIMAL_COUNT = 20;
+
+/** A truncated quotient can turn an exact half cent into 0.00499…9. Rounding to this count first restores it. */
 const EXACT_DECIMAL_COUNT = 12;
 
-/** Rounds half away from zero. */
+export function roundHalfAwayFromZero(value: Big, decimalCount: number): Big {
+  return value.round(EXACT_DECIMAL_COUNT, Big.roundHalfUp).round(decimalCount, Big.roundHalfUp);
+}
+
 export function roundToCent(amount: Big): Big {
-  return amount.round(EXACT_DECIMAL_COUNT, Big.roundHalfUp).round(2, Big.roundHalfUp);
+  return roundHalfAwayFromZero(amount, 2);
+}
+
+/** Returns `value` × 10^`decimalCount`. */
+export function toScaledInteger(value: Big, decimalCount: number): bigint {
+  return BigInt(value.toFixed(decimalCount).replace('.', ''));
+}
+
+/** Truncates to 20 decimals. Without a JIT, as on Hermes, `Big.div` takes half of a projection's time. */
+export function divide(dividend: Big, divisor: BigSource): Big {
+  const quotient =
+    toScaledInteger(dividend, 2 * QUOTIENT_DECIMAL_COUNT) / toScaledInteger(Big(divisor), QUOTIENT_DECIMAL_COUNT);
+  return Big(`${quotient}e-${QUOTIENT_DECIMAL_COUNT}`);
 }
 
 /** Adds the values of `items`, skipping `null`. */
@@ -22,7 +39,7 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => Bi
 }
 
 export function divideOrNull(dividend: Big | null, divisor: Big): Big | null {
-  return dividend === null || divisor.eq(ZERO) ? null : dividend.div(divisor);
+  return dividend === null || divisor.eq(ZERO) ? null : divide(dividend, divisor);
 }
 
 export function clampToZero(value: Big): Big {

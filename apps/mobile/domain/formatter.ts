@@ -4,6 +4,7 @@ import { af } from 'date-fns/locale/af';
 import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
 import type { Language } from '@/api/records';
+import { roundHalfAwayFromZero } from './decimal';
 
 export type NumericValue = Big | number | null | undefined;
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -31,7 +32,7 @@ export function createFormatter(language: Language) {
   function formatNumber(value: NumericValue, decimalCount?: number, prefix = '', suffix = ''): string {
     if (!hasValue(value)) return NO_VALUE;
     // The sign is read after rounding, so -0.004 has none. No stored value has more than 4 decimals.
-    const rounded = Big(value).round(decimalCount ?? 4, Big.roundHalfUp);
+    const rounded = roundHalfAwayFromZero(Big(value), decimalCount ?? 4);
     const [integerPart = '', fraction] = rounded.abs().toFixed(decimalCount).split('.');
     const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
     const digits = fraction ? groupedPart + decimalSeparator + fraction : groupedPart;
