@@ -1,3 +1,4 @@
+import { enumValues } from '@/api/generated/limits';
 import type { Crop } from '@/api/records';
 import { normaliseLabel } from './text';
 
@@ -7,15 +8,7 @@ export interface CropIdentity {
 }
 
 /** In display order. */
-export const CROPS: readonly Crop[] = [
-  'maize-white',
-  'maize-yellow',
-  'soybeans',
-  'sunflower',
-  'wheat',
-  'sorghum',
-  'other',
-];
+export const CROPS: readonly Crop[] = enumValues.Crop;
 
 /** Returns a key that is equal for the same crop. Under `other`, each label is a crop of its own. */
 export function getCropKey({ crop, cropLabel }: CropIdentity): string {

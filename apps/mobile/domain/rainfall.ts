@@ -1,10 +1,11 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { limits } from '@/api/generated/limits';
 import type { Rainfall } from '@/api/records';
 import { parseCalendarDate, toCalendarDate, toYearMonth } from './calendar-date';
 import { groupBy } from './collections';
 import { isDateInSeason, type DateRange } from './season';
 
-export const MAX_DAILY_RAINFALL_MM = 500;
+export const MAX_DAILY_RAINFALL_MM = limits.Rainfall.mm.max;
 
 /** The observations of one farm. */
 type Observations = readonly Pick<Rainfall, 'date' | 'mm'>[];

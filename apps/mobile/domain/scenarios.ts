@@ -1,3 +1,4 @@
+import { limits } from '@/api/generated/limits';
 import type { CropPlan } from '@/api/records';
 import { adjustByPercent } from './decimal';
 import type { Scenario } from './outcome';
@@ -9,12 +10,11 @@ export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 type ScenarioYields = Pick<CropPlan, 'yieldPessimistic' | 'yieldOptimistic'>;
 
-const YIELD_LIMITS = { max: 30, maxDecimals: 3 };
 const PESSIMISTIC_CHANGE_PERCENT = -30;
 const OPTIMISTIC_CHANGE_PERCENT = 20;
 
 function adjustYield(yieldPerHa: number, changePercent: number): number {
-  const { max, maxDecimals } = YIELD_LIMITS;
+  const { max, maxDecimals } = limits.CropPlan.yieldOptimistic;
   return Math.min(adjustByPercent(yieldPerHa, changePercent).round(maxDecimals).toNumber(), max);
 }
 
