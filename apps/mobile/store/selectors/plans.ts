@@ -13,11 +13,16 @@ import {
   type RecordsState,
 } from './record-tables';
 
-/** A plan follows the name of its field. Without a live field it keeps its own `fieldName`, unlinked. */
-const resolveField = weakMapMemoize((plan: CropPlan, field: Field | undefined): CropPlan => {
-  if (field) return field.name === plan.fieldName ? plan : { ...plan, fieldName: field.name };
-  return plan.fieldId ? { ...plan, fieldId: null } : plan;
+/** A plan follows the name of its field. A deleted field leaves its last name on the plan, unlinked. */
+const resolveLinkedField = weakMapMemoize((plan: CropPlan, field: Field | undefined): CropPlan => {
+  const fieldId = field?.deleted === false ? field.id : null;
+  const fieldName = field?.name ?? plan.fieldName;
+  return fieldId === plan.fieldId && fieldName === plan.fieldName ? plan : { ...plan, fieldId, fieldName };
 });
+
+function resolveField(plan: CropPlan, fields: RecordTables['field']): CropPlan {
+  return plan.fieldId ? resolveLinkedField(plan, fields[plan.fieldId]) : plan;
+}
 
 function isPlanLive(plan: CropPlan, farms: RecordTables['farm'], seasons: RecordTables['season']): boolean {
   return Boolean(!plan.deleted && findLiveRecord(farms, plan.farmId) && findLiveRecord(seasons, plan.seasonId));
@@ -40,7 +45,7 @@ function createPlanListSelector(isMatch: (plan: CropPlan, parentId: OptionalId) 
     (plans, farms, seasons, fields, parentId) => {
       const livePlans = Object.values(plans)
         .filter((plan) => isMatch(plan, parentId) && isPlanLive(plan, farms, seasons))
-        .map((plan) => resolveField(plan, findLiveRecord(fields, plan.fieldId)));
+        .map((plan) => resolveField(plan, fields));
       return sortByKey(livePlans, getPlanSortKey);
     },
   );
@@ -67,5 +72,5 @@ export function selectPlanById(state: RecordsState, planId: OptionalId): CropPla
   const { records } = state.data;
   const plan = findLiveRecord(records.cropPlan, planId);
   if (!plan || !isPlanLive(plan, records.farm, records.season)) return undefined;
-  return resolveField(plan, findLiveRecord(records.field, plan.fieldId));
+  return resolveField(plan, records.field);
 }
