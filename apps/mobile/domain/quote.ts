@@ -29,7 +29,7 @@ export function getHarvestMonth(crop: Crop, season: DateRange): string {
 }
 
 /** Returns the quote of the first contract month at or after the harvest. An earlier month prices the old crop. */
-export function findHarvestQuote<CachedQuote extends Quote>(
+export function findHarvestQuote<CachedQuote extends Pick<Quote, 'commodity' | 'contractMonth'>>(
   quotes: readonly CachedQuote[],
   crop: Crop,
   season: DateRange,

@@ -1,0 +1,29 @@
+import { execFileSync } from 'node:child_process';
+import { getToday } from './calendar-date';
+
+/** Evaluates `expression` in a child process, because a Jest test cannot change its own time zone. */
+function evaluateInTimeZone(timeZone: string, expression: string): string {
+  const script = `const { parseCalendarDate, toCalendarDate } = require('./calendar-date'); ${expression}`;
+  const options = { cwd: __dirname, env: { ...process.env, TZ: timeZone }, encoding: 'utf8' } as const;
+  return execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], options).trim();
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('dates 00:30 on 1 January in Johannesburg as 1 January', () => {
+  const calendarDate = evaluateInTimeZone('Africa/Johannesburg', `toCalendarDate(new Date('2026-12-31T22:30:00Z'))`);
+
+  expect(calendarDate).toBe('2027-01-01');
+});
+
+it('keeps the day of a parsed date west of UTC', () => {
+  const calendarDate = evaluateInTimeZone('America/Chicago', `toCalendarDate(parseCalendarDate('2027-01-01'))`);
+
+  expect(calendarDate).toBe('2027-01-01');
+});
+
+it('takes today from the device clock', () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 1, 0, 30) });
+
+  expect(getToday()).toBe('2027-01-01');
+});
