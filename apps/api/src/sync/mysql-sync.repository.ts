@@ -60,7 +60,7 @@ export class MysqlSyncRepository implements SyncRepository {
     const rows = writes.map(({ record, syncedAt }) => [ownerId, syncedAt, ...table.toRow(record)]);
     await this.knex.raw(
       `insert into ?? (owner_id, ??) values ? as incoming on duplicate key update ${assignments.join()}`,
-      [table.name, columnNames, rows as Knex.Value],
+      [table.name, columnNames, rows] as Knex.RawBinding[],
     );
   }
 

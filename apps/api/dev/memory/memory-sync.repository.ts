@@ -1,0 +1,68 @@
+import { Injectable } from '@nestjs/common';
+import { type RecordType, recordTypes, type SyncRecord } from '../../src/sync/record.schemas.js';
+import type {
+  ChangePage,
+  OwnerTransactionCallback,
+  RecordWrite,
+  SyncRepository,
+  SyncState,
+} from '../../src/sync/sync.repository.js';
+import { MemoryDatabase } from './memory-database.js';
+
+function getRecordKey(ownerId: string, recordType: RecordType, id: string): string {
+  return `${ownerId}/${recordType}/${id}`;
+}
+
+function omitNullFields(record: SyncRecord): SyncRecord {
+  return Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null)) as SyncRecord;
+}
+
+@Injectable()
+export class MemorySyncRepository implements SyncRepository {
+  constructor(private readonly database: MemoryDatabase) {}
+
+  runInOwnerTransaction<Result>(ownerId: string, callback: OwnerTransactionCallback<Result>): Promise<Result> {
+    return this.database.runInTransaction(async (transaction) =>
+      callback(new MemorySyncRepository(transaction), await this.findSyncState(ownerId)),
+    );
+  }
+
+  async findSyncState(ownerId: string): Promise<SyncState | undefined> {
+    const { epoch, users, lastSyncedAtByOwnerId } = this.database.state;
+    return users.has(ownerId) ? { epoch, lastSyncedAt: lastSyncedAtByOwnerId.get(ownerId) ?? 0 } : undefined;
+  }
+
+  async updateLastSyncedAt(ownerId: string, lastSyncedAt: number): Promise<void> {
+    this.database.setRow(this.database.state.lastSyncedAtByOwnerId, ownerId, lastSyncedAt);
+  }
+
+  async findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]> {
+    return ids.flatMap((id) => this.database.state.records.get(getRecordKey(ownerId, recordType, id))?.record ?? []);
+  }
+
+  async upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void> {
+    for (const { record, syncedAt } of writes) {
+      const row = { ownerId, recordType, record: omitNullFields(record), syncedAt };
+      this.database.setRow(this.database.state.records, getRecordKey(ownerId, recordType, record.id), row);
+    }
+  }
+
+  async readChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage> {
+    const rows = [...this.database.state.records.values()]
+      .filter((row) => row.ownerId === ownerId && row.syncedAt > since)
+      .sort((first, second) => first.syncedAt - second.syncedAt)
+      .slice(0, limit);
+    const changes = recordTypes.flatMap((recordType) =>
+      rows.filter((row) => row.recordType === recordType).map(({ record }) => ({ recordType, record })),
+    );
+    return { changes, maxSyncedAt: rows.at(-1)?.syncedAt ?? since };
+  }
+
+  async getEpoch(): Promise<string> {
+    return this.database.state.epoch;
+  }
+
+  async updateEpoch(epoch: string): Promise<void> {
+    this.database.state.epoch = epoch;
+  }
+}
