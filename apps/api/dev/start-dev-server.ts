@@ -5,6 +5,8 @@ import type { AppOptions } from '../src/app.module.js';
 import { type Environment, parseEnvironment } from '../src/config/environment.js';
 import { createApplication } from '../src/create-application.js';
 import { DEMO_EMAIL, DEMO_PASSWORD, seedDemoAccount } from './demo/seed-demo-account.js';
+import { sampleQuoteFeed } from './market/sample-quote-feed.js';
+import { seedSampleBasis } from './market/seed-sample-basis.js';
 
 const PROVIDER_PATH = '/dev-provider';
 
@@ -35,11 +37,13 @@ export async function startDevServer({ environment, persistenceModule }: AppOpti
   httpAdapter.enableCors({ exposedHeaders: ['ETag'], maxAge: 600 });
 
   const localProvider = { OIDC_ISSUER: issuer, OIDC_CLIENT_ID: DEV_CLIENT_ID, OIDC_PROVIDER_NAME: 'Local provider' };
+  const quoteFeed = environment.MARKET_FEED_URL ? undefined : sampleQuoteFeed;
   const app = await createApplication(
-    { environment: { ...localProvider, ...environment }, persistenceModule },
+    { environment: { ...localProvider, ...environment }, persistenceModule, quoteFeed },
     httpAdapter,
   );
   await seedDemoAccount(app);
+  await seedSampleBasis(app);
   await app.listen(environment.PORT, environment.HOST);
 
   console.log(`API listening on ${url}\nDemo login: ${DEMO_EMAIL} / ${DEMO_PASSWORD}`);

@@ -8,6 +8,8 @@ import { ApiError, toFieldErrors } from './common/api-error.js';
 import { createLoggerModule } from './common/logging.js';
 import { createConfigModule, type Environment } from './config/environment.js';
 import { HealthModule } from './health/health.module.js';
+import type { QuoteFeed } from './market/feed/quote-feed.js';
+import { QuoteFeedModule } from './market/feed/quote-feed.module.js';
 import { MarketModule } from './market/market.module.js';
 import { SyncModule } from './sync/sync.module.js';
 
@@ -15,6 +17,8 @@ export interface AppOptions {
   environment: Environment;
   /** A global module that exports an implementation of each repository. */
   persistenceModule: Type;
+  /** Replaces the adapter that reads MARKET_FEED_URL. */
+  quoteFeed?: QuoteFeed;
 }
 
 const validationPipe = new StandardSchemaValidationPipe({
@@ -23,7 +27,7 @@ const validationPipe = new StandardSchemaValidationPipe({
 
 @Module({})
 export class AppModule {
-  static register({ environment, persistenceModule }: AppOptions): DynamicModule {
+  static register({ environment, persistenceModule, quoteFeed }: AppOptions): DynamicModule {
     return {
       module: AppModule,
       imports: [
@@ -35,6 +39,7 @@ export class AppModule {
         AccountModule,
         SyncModule,
         MarketModule,
+        QuoteFeedModule.register(environment, quoteFeed),
         HealthModule,
       ],
       providers: [

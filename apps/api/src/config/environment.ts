@@ -1,5 +1,6 @@
 import { ConfigModule } from '@nestjs/config';
 import { z } from 'zod';
+import { feedEnvironmentShape } from '../market/feed/feed-environment.js';
 
 const DATABASE_URL_MESSAGE = 'Expected mysql://user:password@host:port/database';
 
@@ -16,6 +17,7 @@ const environmentSchema = z
     OIDC_ISSUER: z.url({ protocol: /^https$/, error: 'Expected an https:// URL' }).optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_PROVIDER_NAME: z.string().max(40).optional(),
+    ...feedEnvironmentShape,
   })
   .refine(({ OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_PROVIDER_NAME }) => {
     const values = [OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_PROVIDER_NAME];

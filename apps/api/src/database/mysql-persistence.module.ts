@@ -4,6 +4,8 @@ import type { Knex } from 'knex';
 import { AuthRepository } from '../auth/auth.repository.js';
 import { MysqlAuthRepository } from '../auth/mysql-auth.repository.js';
 import type { Environment } from '../config/environment.js';
+import { MarketRepository } from '../market/market.repository.js';
+import { MysqlMarketRepository } from '../market/mysql-market.repository.js';
 import { MysqlSyncRepository } from '../sync/mysql-sync.repository.js';
 import { SyncRepository } from '../sync/sync.repository.js';
 import { createKnex, KNEX } from './knex.js';
@@ -16,6 +18,7 @@ const providers = [
   },
   { provide: AuthRepository, useClass: MysqlAuthRepository },
   { provide: SyncRepository, useClass: MysqlSyncRepository },
+  { provide: MarketRepository, useClass: MysqlMarketRepository },
 ];
 
 @Global()
