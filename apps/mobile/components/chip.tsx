@@ -1,0 +1,132 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '@/theme/theme';
+import { radius, spacing } from '@/theme/tokens';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+interface ChipContentProps {
+  label: string;
+  isSelected?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The pill without press handling, shared by chips and dropdown anchors. */
+export function ChipContent({ label, isSelected, leading, trailing }: ChipContentProps) {
+  const { colors } = useAppTheme();
+  const backgroundColor = isSelected ? colors.primaryContainer : colors.surface;
+  return (
+    <View style={[styles.content, { backgroundColor, borderColor: colors.outlineVariant }]}>
+      {leading}
+      <Text
+        variant="label"
+        color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a radio button. Omit it for a chip that performs an action. */
+  isSelected?: boolean;
+}
+
+export function Chip({ label, isSelected, onPress }: ChipProps) {
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      hitSlop={spacing.xs}
+      style={styles.chip}
+    >
+      <ChipContent
+        label={label}
+        isSelected={isSelected}
+        leading={
+          isSelected && (
+            <View>
+              <Check size={15} color={colors.onPrimaryContainer} />
+            </View>
+          )
+        }
+      />
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps<Value extends string> {
+  /** The accessibility label of the group. */
+  label: string;
+  options: Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Scrolls sideways to the screen's edges instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable,
+}: ChipGroupProps<Value>) {
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isScrollable && styles.wrapping]}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!isScrollable) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 260, borderRadius: radius.full },
+  content: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: radius.full,
+  },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screenPadding, marginVertical: -spacing.xs },
+  scrollContent: { paddingHorizontal: spacing.screenPadding, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+import { Amount } from './amount';
+import { Text } from './text';
+
+export interface ComparisonRow {
+  label: string;
+  currentValue: string;
+  newValue: string;
+}
+
+/** Shows figures before and after a change that awaits confirmation. */
+export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const header = { label: '', currentValue: t('common.comparison.current'), newValue: t('common.comparison.new') };
+  return (
+    <View testID="comparison-table">
+      {[header, ...rows].map((row, index) => (
+        <View
+          key={row.label}
+          accessible
+          style={[styles.row, index > 0 && styles.divided, { borderColor: colors.outlineVariant }]}
+        >
+          <Text variant="bodySmall" color="onSurfaceVariant" style={styles.label}>
+            {row.label}
+          </Text>
+          <View style={styles.cell}>
+            <Amount variant="label" align="right">
+              {row.currentValue}
+            </Amount>
+          </View>
+          <View style={[styles.cell, { backgroundColor: colors.primaryContainer }]}>
+            <Amount variant="label" align="right" color="onPrimaryContainer">
+              {row.newValue}
+            </Amount>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 40, flexDirection: 'row' },
+  divided: { borderTopWidth: 1 },
+  label: { width: '30%', alignSelf: 'center', paddingVertical: spacing.xs },
+  cell: { width: '35%', justifyContent: 'center', paddingHorizontal: spacing.sm },
+});

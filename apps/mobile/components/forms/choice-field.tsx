@@ -1,0 +1,34 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { ChipGroup, type Option } from '../chip';
+import { FieldLayout } from './field-layout';
+import type { FormFieldProps } from './form-field-props';
+
+type ChoiceFieldProps<Values extends FieldValues, Output, Value extends string> = FormFieldProps<Values, Output> & {
+  options: Option<Value>[];
+  onChange?: (value: Value) => void;
+};
+
+/** A single choice shown as chips. Sheets use it instead of SelectField, whose menu would open behind them on iOS. */
+export function ChoiceField<Values extends FieldValues, Output, Value extends string>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  onChange,
+}: ChoiceFieldProps<Values, Output, Value>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
+      <ChipGroup<Value>
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={(value) => {
+          field.onChange(value);
+          onChange?.(value);
+        }}
+      />
+    </FieldLayout>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../overlays/confirmation';
+
+/**
+ * Asks before the screen closes while `hasUnsavedEdits`, whether by button, gesture or Android's back button.
+ * Returns a function that disables the guard, to call before navigating away after a save or delete.
+ */
+export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+    const canClose =
+      isDisabledRef.current ||
+      (await requestConfirmation({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (canClose) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isDisabledRef.current = true;
+  };
+}

@@ -1,0 +1,99 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { useAppTheme } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
+import { Amount } from './amount';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  subtitleColor?: ColorName;
+  /** The key figure, on the right. It moves below the title when both do not fit. */
+  value?: string;
+  valueColor?: ColorName;
+  valueVariant?: TextVariant;
+  valueCaption?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  /** Removes the padding, for a row inside a padded Card. */
+  isFlush?: boolean;
+  onPress?: () => void;
+}
+
+const MIN_TITLE_WIDTH = 88;
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'onSurfaceVariant',
+  value,
+  valueColor,
+  valueVariant,
+  valueCaption,
+  leading,
+  trailing,
+  hasChevron,
+  isFlush,
+  onPress,
+  ...props
+}: ListRowProps) {
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const style = [styles.row, !isFlush && styles.padded];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.columns}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color={subtitleColor} numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <View style={styles.values}>
+            <Amount variant={valueVariant} color={valueColor} align="right">
+              {value}
+            </Amount>
+            {valueCaption !== undefined && (
+              <Amount variant="caption" color="onSurfaceVariant" align="right">
+                {valueCaption}
+              </Amount>
+            )}
+          </View>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <ChevronRight size={18} color={colors.onSurfaceVariant} />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...props} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  padded: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, paddingVertical: 11 },
+  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  values: { maxWidth: '100%', marginLeft: 'auto' },
+});

@@ -1,0 +1,84 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+type RefreshHandler = () => Promise<unknown>;
+
+/** Padding that keeps scrolled content clear of the home bar and the tab bar's raised action. */
+export function usePagePadding(): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  return { paddingHorizontal: spacing.screenPadding, paddingTop: spacing.md, paddingBottom: bottom + spacing.xxl };
+}
+
+function useRefreshControl(onRefresh: RefreshHandler | undefined) {
+  const { colors } = useAppTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+      colors={[colors.primary]}
+      tintColor={colors.primary}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+/** Scrolling page content, with the standard gap between its children. */
+export function PageScrollView({ onRefresh, children }: { onRefresh?: RefreshHandler; children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, usePagePadding()]}
+      refreshControl={useRefreshControl(onRefresh)}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface PageListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'testID'
+> {
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Removes the gap between items, for rows in a RowCardSegment. */
+  isContiguous?: boolean;
+  onRefresh?: RefreshHandler;
+}
+
+/** Virtualised page content. Items are recycled, so their state belongs in the parent. */
+export function PageList<Item>({ header, footer, isContiguous, onRefresh, ...props }: PageListProps<Item>) {
+  return (
+    <FlashList
+      {...props}
+      keyboardShouldPersistTaps="handled"
+      // The default anchors the first visible item, which hides an item that is added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={usePagePadding()}
+      refreshControl={useRefreshControl(onRefresh)}
+      ItemSeparatorComponent={isContiguous ? undefined : ItemGap}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+    />
+  );
+}
+
+function ItemGap() {
+  return <View style={styles.itemGap} />;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  itemGap: { height: spacing.md },
+});

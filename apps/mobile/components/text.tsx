@@ -1,0 +1,24 @@
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import type { ColorName } from '@/theme/colors';
+import { useAppTheme } from '@/theme/theme';
+import { typography, type TextVariant } from '@/theme/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'onSurface', align = 'left', style, children, ...props }: TextProps) {
+  const { colors } = useAppTheme();
+  return (
+    <PaperText {...props} style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}>
+      {children}
+    </PaperText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,3 @@
+import type { Translations } from '../translations';
+
+export const budget: Translations['budget'] = {};

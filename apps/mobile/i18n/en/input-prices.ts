@@ -1,0 +1,1 @@
+export const inputPrices = {} as const;

@@ -1,0 +1,22 @@
+import { radius } from '@/theme/tokens';
+import { NativeDatePicker } from './date-picker';
+import { asyncKeyValueStorage } from './key-value-storage';
+import type { Services } from './services';
+import { createNativeSyncTriggers } from './sync-triggers';
+import { secureTokenStorage } from './token-storage';
+
+export function createNativeServices(apiBaseUrl: string): Services {
+  return {
+    apiBaseUrl,
+    tokenStorage: secureTokenStorage,
+    keyValueStorage: asyncKeyValueStorage,
+    syncTriggers: createNativeSyncTriggers(apiBaseUrl),
+    DatePicker: NativeDatePicker,
+    sheetScreenOptions: {
+      presentation: 'formSheet',
+      sheetAllowedDetents: 'fitToContents',
+      sheetCornerRadius: radius.sheet,
+      sheetGrabberVisible: true,
+    },
+  };
+}

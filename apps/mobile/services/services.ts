@@ -1,0 +1,19 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import { createContext, use, type ComponentType } from 'react';
+import type { SessionDependencies } from '@/sync/session-manager';
+import type { DatePickerProps } from './date-picker';
+
+/** Everything that the app takes from its platform. An entry point hands it to `<App>`. */
+export interface Services extends SessionDependencies {
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Presents the routes of the (sheets) group. */
+  sheetScreenOptions: NativeStackNavigationOptions;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+}
