@@ -1,0 +1,12 @@
+import { ExpoRoot } from 'expo-router';
+import { ServicesContext, type Services } from '@/services/services';
+
+const routeContext = require.context('./app');
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </ServicesContext>
+  );
+}

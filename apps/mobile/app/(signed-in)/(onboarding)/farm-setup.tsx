@@ -1,0 +1,1 @@
+export { FarmSetupScreen as default } from '@/features/farms/farm-setup-screen';

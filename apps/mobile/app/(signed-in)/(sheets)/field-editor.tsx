@@ -1,0 +1,1 @@
+export { FieldEditorSheet as default } from '@/features/farms/field-editor-sheet';

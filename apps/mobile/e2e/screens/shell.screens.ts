@@ -1,0 +1,30 @@
+import { FARM_ID } from '@/test/factories';
+import { buildSampleRecords } from '@/test/sample-records';
+import { fillInput, pressButton } from '../support/actions';
+import { captureScreens } from '../support/capture-screens';
+
+const records = buildSampleRecords();
+const formPath = `/field-editor?farmId=${FARM_ID}`;
+
+captureScreens([
+  { name: 'shell-add', path: '/add', records },
+  { name: 'shell-not-found', path: '/unknown-route', records },
+  {
+    name: 'shell-form-errors',
+    path: formPath,
+    records,
+    async prepare(page, t) {
+      await fillInput(page, t('terms.figures.hectares'), '1,250');
+      await pressButton(page, t('common.save'));
+    },
+  },
+  {
+    name: 'shell-discard-prompt',
+    path: formPath,
+    records,
+    async prepare(page, t) {
+      await fillInput(page, t('terms.figures.hectares'), '80');
+      await pressButton(page, t('common.close'));
+    },
+  },
+]);

@@ -1,0 +1,6 @@
+import { Page } from '@/components/page/page';
+
+// PLACEHOLDER
+export function FarmSetupScreen() {
+  return <Page title="FarmSetupScreen">{null}</Page>;
+}

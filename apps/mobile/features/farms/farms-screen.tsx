@@ -1,0 +1,6 @@
+import { Page } from '@/components/page/page';
+
+// PLACEHOLDER
+export function FarmsScreen() {
+  return <Page title="FarmsScreen">{null}</Page>;
+}

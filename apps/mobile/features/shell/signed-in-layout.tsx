@@ -1,0 +1,40 @@
+import { Redirect, Stack } from 'expo-router';
+import { Portal } from 'react-native-paper';
+import { useAccountLanguage } from '@/features/language/use-account-language';
+import { UserSessionProvider, useSessionState } from '@/features/session/session-context';
+import { FirstSyncScreen } from '@/features/sync-status/first-sync-screen';
+import { useServices } from '@/services/services';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsFirstPullComplete } from '@/store/sync-selectors';
+import { useAppTheme } from '@/theme/theme';
+
+export function SignedInLayout() {
+  const sessionState = useSessionState();
+  if (sessionState.status !== 'signedIn') return <Redirect href="/sign-in" />;
+  const { session } = sessionState;
+  return (
+    // The key discards all screen state when another user signs in. The portal host lets overlays read the store.
+    <UserSessionProvider key={session.userId} session={session}>
+      <Portal.Host>
+        <SignedInNavigator />
+      </Portal.Host>
+    </UserSessionProvider>
+  );
+}
+
+function SignedInNavigator() {
+  const { colors } = useAppTheme();
+  const { sheetScreenOptions } = useServices();
+  const isFirstPullComplete = useAppSelector(selectIsFirstPullComplete);
+  useAccountLanguage();
+
+  // Totals from a partial download would be wrong, on any route.
+  if (!isFirstPullComplete) return <FirstSyncScreen />;
+
+  const sheetOptions = { contentStyle: { backgroundColor: colors.surface }, ...sheetScreenOptions };
+  return (
+    <Stack
+      screenOptions={({ route }) => ({ headerShown: false, ...(route.name.startsWith('(sheets)/') && sheetOptions) })}
+    />
+  );
+}

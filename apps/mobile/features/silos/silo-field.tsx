@@ -1,0 +1,82 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { DropdownAction } from '@/components/forms/dropdown';
+import type { FormFieldProps } from '@/components/forms/form-field-props';
+import { Select } from '@/components/forms/select';
+import { getSiloKey } from '@/domain/pocket-price';
+import { useAppSelector } from '@/store/hooks';
+import {
+  getSiloName,
+  hasSilo,
+  selectSilos,
+  selectUsedSilos,
+  toSiloReference,
+  type SiloReference,
+} from './silo-reference';
+import { SiloSearchSheet } from './silo-search-sheet';
+
+interface SiloSelectProps {
+  label: string;
+  value: SiloReference;
+  onChange: (value: SiloReference) => void;
+  isOptional?: boolean;
+  error?: string;
+}
+
+/** Lists the farmer's own silos first, then all others, with a search that also accepts a typed name. */
+export function SiloSelect({ value, onChange, isOptional, ...props }: SiloSelectProps) {
+  const { t } = useTranslation();
+  const silos = useAppSelector(selectSilos);
+  const usedSilos = useAppSelector(selectUsedSilos);
+  const [isSearching, setIsSearching] = useState(false);
+
+  const references = [value, ...usedSilos, ...silos.map(({ id }) => toSiloReference({ siloId: id }))];
+  const referencesByKey = new Map(references.map((reference) => [getSiloKey(reference), reference]));
+  const options = [...referencesByKey].flatMap(([key, reference]) => {
+    const label = getSiloName(reference, silos);
+    return label ? { value: key, label } : [];
+  });
+
+  const actions: DropdownAction[] = [
+    { label: t('common.silo.search'), icon: Search, onPress: () => setIsSearching(true) },
+  ];
+  if (isOptional && hasSilo(value)) {
+    actions.push({ label: t('common.silo.none'), icon: X, onPress: () => onChange(toSiloReference()) });
+  }
+
+  return (
+    <>
+      <Select
+        {...props}
+        options={options}
+        actions={actions}
+        placeholder={isOptional ? t('common.optional') : undefined}
+        value={getSiloKey(value)}
+        onChange={(key) => onChange(toSiloReference(referencesByKey.get(key)))}
+      />
+      {isSearching && (
+        <SiloSearchSheet
+          silos={silos}
+          onClose={() => setIsSearching(false)}
+          onSelect={(reference) => {
+            setIsSearching(false);
+            onChange(reference);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** A SiloSelect bound to a form field of `siloReferenceSchema`. */
+export function SiloField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output> & Pick<SiloSelectProps, 'isOptional'>) {
+  const { field, fieldState } = useController({ control, name });
+  return <SiloSelect {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+}

@@ -1,0 +1,10 @@
+import { Page } from '@/components/page/page';
+
+// PLACEHOLDER
+export function FirstSyncScreen() {
+  return (
+    <Page isRoot title="FirstSyncScreen">
+      {null}
+    </Page>
+  );
+}
