@@ -1,3 +1,50 @@
 import type { Translations } from '../translations';
 
-export const dashboard: Translations['dashboard'] = {};
+export const dashboard: Translations['dashboard'] = {
+  title: 'Oorsig',
+  allFarms: 'Alle plase',
+  beforeOverheads: 'Voor oorhoofse koste',
+  excludedPlans_one: 'sonder {{count}} onvolledige plan',
+  excludedPlans_other: 'sonder {{count}} onvolledige planne',
+  profitAfterOverheads: 'Wins ná oorhoofse koste',
+  marketed: '{{tonnes}} bemark',
+  marketedBar: '{{marketed}} van {{expected}} bemark',
+  incompleteBudgets: 'Onvolledige begrotings',
+  moreMissing: '{{firstReason}}, en nog {{remainingCount}} om in te vul',
+  showAll: 'Wys al {{itemCount}}',
+  showFewer: 'Wys minder',
+  plannedCrops: 'Beplande gewasse',
+  compare: 'Vergelyk',
+  seeAllPlans: 'Sien al {{planCount}} planne',
+  contracts: {
+    overMarketedTitle: 'Oorbemark: {{name}}',
+    overMarketedMessage: '{{marketed}} verkoop, maar jy verwag {{expected}}',
+    morePlans_one: 'en nog {{count}} plan',
+    morePlans_other: 'en nog {{count}} planne',
+    unlinkedTitle: '{{tonnes}} wat verkoop is, tel in geen plan nie',
+    unlinkedMessage: 'Koppel dié kontrakte sodat hulle by jou wins tel',
+  },
+  outlook: { title: 'Swak jaar, goeie jaar', whatIfDescription: 'Toets ander opbrengste, pryse en koste' },
+  costs: {
+    title: 'Waarheen die geld gaan',
+    combined: 'Nie per item nie',
+    itemiseHint: 'Begroot per item om te sien wat saad, kunsmis en brandstof kos.',
+  },
+  links: {
+    overheads: 'Oorhoofse koste',
+    overheadsDescription: 'Huur, salarisse en paaiemente',
+    reports: 'Verslae',
+    reportsDescription: 'Vir jou bank of boekhouer',
+  },
+  empty: {
+    title: 'Wat gaan dié seisoen verdien?',
+    planTitle: 'Beplan ’n land',
+    planDescription: 'Gewas, hektaar, opbrengs en prys',
+    budgetTitle: 'Voeg die koste by',
+    budgetDescription: 'Een bedrag per hektaar is genoeg om te begin',
+    contractTitle: 'Teken aan wat jy verkoop het',
+    contractDescription: 'Kontrakte maak ’n deel van jou prys vas',
+    addPlan: 'Voeg jou eerste gewasplan by',
+    startSeason: 'Begin met ’n vorige seisoen',
+  },
+};

@@ -1,3 +1,40 @@
 import type { Translations } from '../translations';
 
-export const scenarios: Translations['scenarios'] = {};
+export const scenarios: Translations['scenarios'] = {
+  profitPerHectare: 'Wins per hektaar',
+  cost: 'Koste',
+  contractedRevenue: 'Inkomste uit kontrakte',
+  requiredPrice: 'Jou onverkoopte {{tonnes}} moet {{price}} behaal om die direkte koste te dek.',
+  costCovered: 'Teen die verwagte opbrengs dek jou kontrakte reeds die direkte koste.',
+  unpricedTonnes: '{{tonnes}} kort nog ’n planprys',
+  incompleteTitle: 'Nog geen wins om te wys nie',
+  shortfall: {
+    label: 'Tekort op kontrakte',
+    tonnes: '{{tonnes}} tekort op kontrakte',
+    afterBuyOut: '{{profit}} ná uitkoop',
+  },
+  buyOut: {
+    profit: 'Wins ná uitkoop',
+    price: 'Uitkoopprys',
+    assumption: 'Veronderstelde uitkoopprys: {{price}}',
+    defaultRule:
+      'Pryse styg in ’n droogte, dus neem ons aan jy koop die tekort uit teen {{percent}}% bo die hoogste van jou planprys en vasgestelde prys.',
+    changeHint: 'Wat jy sou betaal vir die graan wat jy nie kan lewer nie. Tik om dit te verander.',
+    notSaved: 'Net vir hierdie scenario’s. Jou plan bly soos dit is.',
+    apply: 'Gebruik dié prys',
+    reset: 'Gebruik die voorgestelde prys',
+  },
+  grid: {
+    title: 'Prys en opbrengs',
+    step: 'Stapgrootte',
+    unit: 'Wys wins as',
+    total: 'Totaal',
+    perHectare: 'Per hektaar',
+    captions: {
+      total: 'Wins in rand, volgens prys van onverkoopte graan (R/t)',
+      perHectare: 'Wins in R/ha, volgens prys van onverkoopte graan (R/t)',
+    },
+    cell: '{{yieldPerHa}} teen {{price}}',
+    lockedTonnes: '{{tonnes}} bly in elke blokkie teen jou vasgestelde {{price}}.',
+  },
+};

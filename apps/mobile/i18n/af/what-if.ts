@@ -1,3 +1,21 @@
 import type { Translations } from '../translations';
 
-export const whatIf: Translations['whatIf'] = {};
+export const whatIf: Translations['whatIf'] = {
+  title: 'Sê nou',
+  notSaved: 'niks word gestoor nie',
+  reset: 'Terug na die plan',
+  profit: 'Wins voor oorhoofse koste',
+  sameAsPlan: 'Dieselfde as jou plan',
+  abovePlan: '{{difference}} meer as jou plan',
+  belowPlan: '{{difference}} minder as jou plan',
+  planProfit: 'Plan: {{profit}}',
+  byCrop: 'Wins per gewas',
+  factors: { yieldPercent: 'Opbrengs', pricePercent: 'Prys van onverkoopte graan', costPercent: 'Insetkoste' },
+  decrease: 'Verlaag: {{name}}',
+  increase: 'Verhoog: {{name}}',
+  empty: {
+    title: 'Nog niks om te toets nie',
+    message: 'Sodra ’n gewasplan ’n begroting en ’n prys het, kan jy sien wat ’n droogte of duurder insette sou doen.',
+    openPlans: 'Gaan na jou planne',
+  },
+};

@@ -1,1 +1,19 @@
-export const whatIf = {} as const;
+export const whatIf = {
+  title: 'What if',
+  notSaved: 'nothing is saved',
+  reset: 'Back to the plan',
+  profit: 'Profit before overheads',
+  sameAsPlan: 'The same as your plan',
+  abovePlan: '{{difference}} more than your plan',
+  belowPlan: '{{difference}} less than your plan',
+  planProfit: 'Plan: {{profit}}',
+  byCrop: 'Profit per crop',
+  factors: { yieldPercent: 'Yield', pricePercent: 'Price of unsold grain', costPercent: 'Input costs' },
+  decrease: 'Lower: {{name}}',
+  increase: 'Raise: {{name}}',
+  empty: {
+    title: 'Nothing to try yet',
+    message: 'Once a crop plan has a budget and a price, you can see what a drought or dearer inputs would do.',
+    openPlans: 'Go to your plans',
+  },
+} as const;

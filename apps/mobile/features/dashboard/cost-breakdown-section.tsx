@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '@/components/amount';
+import { Card } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { SectionHeader } from '@/components/section-header';
+import { LegendDot, StackedBar } from '@/components/stacked-bar';
+import { Text } from '@/components/text';
+import type { CostBreakdownItem } from '@/domain/cost-breakdown';
+import { getCostLineName } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
+import { costCategoryColors } from '@/theme/subject-colors';
+import { useAppTheme } from '@/theme/theme';
+import { useCollapsedList } from './use-collapsed-list';
+
+const COLLAPSED_ROW_COUNT = 7;
+
+export function CostBreakdownSection({ items }: { items: CostBreakdownItem[] }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { formatRand, formatPercent } = useFormatter();
+  const segments = items.map(({ key, category, label, amount, percent }) => ({
+    key,
+    amount,
+    value: percent?.toNumber() ?? 0,
+    percentText: formatPercent(percent),
+    name:
+      category === 'combined' ? t('dashboard.costs.combined') : getCostLineName({ category, label: label ?? '' }, t),
+    color: category === 'combined' ? colors.chartComparison : costCategoryColors[category],
+  }));
+  const { visibleItems, toggleAction } = useCollapsedList(segments, COLLAPSED_ROW_COUNT);
+  if (items.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('dashboard.costs.title')} action={toggleAction} />
+      <Card>
+        <StackedBar
+          label={segments.map(({ name, percentText }) => `${name} ${percentText}`).join(', ')}
+          segments={segments}
+        />
+        {visibleItems.map(({ key, name, color, amount, percentText }) => (
+          <ListRow
+            key={key}
+            isFlush
+            leading={<LegendDot color={color} />}
+            title={name}
+            value={formatRand(amount)}
+            valueVariant="label"
+            trailing={
+              <View style={styles.percent}>
+                <Amount variant="caption" color="onSurfaceVariant" align="right">
+                  {percentText}
+                </Amount>
+              </View>
+            }
+            testID="cost-breakdown-row"
+          />
+        ))}
+        {items.every(({ category }) => category === 'combined') && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {t('dashboard.costs.itemiseHint')}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  percent: { minWidth: 28 },
+});
