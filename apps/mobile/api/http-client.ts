@@ -10,7 +10,7 @@ export interface HttpClientOptions {
 /** Rejects with an `ApiError`. */
 export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<AxiosResponse<Body>>;
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+export const DEFAULT_TIMEOUT_MS = 15_000;
 
 export function createHttpClient({ apiBaseUrl, httpAdapter }: HttpClientOptions): SendRequest {
   const client = createAxios({

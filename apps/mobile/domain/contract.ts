@@ -28,8 +28,12 @@ export function isDuplicateReference(candidate: ContractReference, contracts: re
   return contracts.some((contract) => contract.id !== candidate.id && getReferenceKey(contract) === referenceKey);
 }
 
-/** Returns the ids of contracts that share a reference, which two offline phones can cause. */
+/** Returns each group of contracts that share a reference, which two offline phones can cause. */
+export function groupDuplicateReferences<Item extends ContractReference>(contracts: readonly Item[]): Item[][] {
+  return [...groupBy(contracts, getReferenceKey).values()].filter((group) => group.length > 1);
+}
+
 export function findDuplicateReferenceIds(contracts: readonly ContractReference[]): Set<string> {
-  const duplicateGroups = [...groupBy(contracts, getReferenceKey).values()].filter((group) => group.length > 1);
-  return new Set(duplicateGroups.flat().map(({ id }) => id));
+  const duplicates = groupDuplicateReferences(contracts).flat();
+  return new Set(duplicates.map(({ id }) => id));
 }

@@ -1,6 +1,7 @@
 import { radius } from '@/theme/tokens';
 import { NativeDatePicker } from './date-picker';
 import { asyncKeyValueStorage } from './key-value-storage';
+import { authorizeWithProvider } from './provider-authorization';
 import type { Services } from './services';
 import { createNativeSyncTriggers } from './sync-triggers';
 import { secureTokenStorage } from './token-storage';
@@ -11,6 +12,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     tokenStorage: secureTokenStorage,
     keyValueStorage: asyncKeyValueStorage,
     syncTriggers: createNativeSyncTriggers(apiBaseUrl),
+    authorizeWithProvider,
     DatePicker: NativeDatePicker,
     sheetScreenOptions: {
       presentation: 'formSheet',

@@ -48,6 +48,7 @@ export async function renderApp({
     tokenStorage,
     keyValueStorage,
     syncTriggers,
+    authorizeWithProvider: async () => null,
     DatePicker: NativeDatePicker,
     sheetScreenOptions: { presentation: 'formSheet' },
     ...serviceOverrides,

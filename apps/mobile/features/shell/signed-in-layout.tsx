@@ -1,8 +1,10 @@
 import { Redirect, Stack } from 'expo-router';
 import { Portal } from 'react-native-paper';
+import { SignInBanner } from '@/features/auth/sign-in-banner';
 import { useAccountLanguage } from '@/features/language/use-account-language';
 import { UserSessionProvider, useSessionState } from '@/features/session/session-context';
 import { FirstSyncScreen } from '@/features/sync-status/first-sync-screen';
+import { useOfflineSyncToast } from '@/features/sync-status/use-offline-sync-toast';
 import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsFirstPullComplete } from '@/store/sync-selectors';
@@ -27,14 +29,18 @@ function SignedInNavigator() {
   const { sheetScreenOptions } = useServices();
   const isFirstPullComplete = useAppSelector(selectIsFirstPullComplete);
   useAccountLanguage();
+  useOfflineSyncToast();
 
   // Totals from a partial download would be wrong, on any route.
   if (!isFirstPullComplete) return <FirstSyncScreen />;
 
   const sheetOptions = { contentStyle: { backgroundColor: colors.surface }, ...sheetScreenOptions };
   return (
-    <Stack
-      screenOptions={({ route }) => ({ headerShown: false, ...(route.name.startsWith('(sheets)/') && sheetOptions) })}
-    />
+    <>
+      <SignInBanner />
+      <Stack
+        screenOptions={({ route }) => ({ headerShown: false, ...(route.name.startsWith('(sheets)/') && sheetOptions) })}
+      />
+    </>
   );
 }

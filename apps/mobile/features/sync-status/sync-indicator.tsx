@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { joinDetails } from '@/i18n/labels';
+import { useAppTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+import { useSyncStatus } from './use-sync-status';
+
+/** A page subtitle, such as "All farms · synced", that opens the sync status screen. */
+export function SyncIndicator({ prefix }: { prefix?: string }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { status, label, inlineLabel, icon: Icon } = useSyncStatus();
+  const needsAttention = status === 'needsAttention';
+  const color = needsAttention ? 'onWarningContainer' : 'onSurfaceVariant';
+  const text = prefix ? joinDetails(prefix, inlineLabel) : label;
+  return (
+    <Touchable
+      aria-label={`${t('sync.title')}: ${text}`}
+      onPress={() => router.navigate('/sync-status')}
+      hitSlop={{ top: spacing.xl, bottom: spacing.sm }}
+      style={styles.indicator}
+    >
+      <View>
+        <Icon size={15} color={colors[color]} />
+      </View>
+      <Text variant={needsAttention ? 'label' : 'bodySmall'} color={color} style={styles.text}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { maxWidth: '100%', alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});
