@@ -11,6 +11,8 @@ export interface SyncContext {
   store: AppStore;
   api: Pick<UserApi, 'pushChanges' | 'pullChanges'>;
   getDeviceTimeMs(): number;
+  /** Never rejects: a full disk must not keep edits from the server. */
+  tryFlushState(): Promise<void>;
 }
 
 /** Covers an ordinary round, one for restamped edits and one for a new epoch. */
@@ -67,5 +69,7 @@ export async function syncRecords(context: SyncContext): Promise<void> {
 
     const state = context.store.getState();
     if (selectPendingCount(state) === 0 && state.data.cursor !== null) return;
+    // A restamped edit is stored before it is sent. Otherwise a crash would restamp it again, past later edits.
+    await context.tryFlushState();
   }
 }

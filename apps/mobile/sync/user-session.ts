@@ -81,11 +81,16 @@ export async function openUserSession(
     if (selectPendingCount(store.getState()) > 0) store.dispatch(syncStatus.offlineChangesDetected());
   }
 
+  async function tryFlushState(): Promise<void> {
+    // flushState reports a failure in the store.
+    if (!signal.aborted) await flushState().catch(() => undefined);
+  }
+
   async function attemptSync(): Promise<{ shouldRetry: boolean }> {
     const previousUnresolvedCount = selectUnresolvedEditCount(store.getState());
     store.dispatch(syncStatus.syncStarted());
     try {
-      await syncRecords({ store, api, getDeviceTimeMs });
+      await syncRecords({ store, api, getDeviceTimeMs, tryFlushState });
       const hasNewUnresolvedEdits = selectUnresolvedEditCount(store.getState()) > previousUnresolvedCount;
       store.dispatch(syncStatus.syncSucceeded({ syncedAt: new Date().toISOString(), hasNewUnresolvedEdits }));
       // The next successful sync repeats either request if it fails.
@@ -97,8 +102,7 @@ export async function openUserSession(
       detectOfflineChanges();
       return { shouldRetry: tokens !== null };
     } finally {
-      // flushState reports a failure in the store.
-      if (!signal.aborted) await flushState().catch(() => undefined);
+      await tryFlushState();
     }
   }
 

@@ -1,0 +1,13 @@
+import { execSync } from 'node:child_process';
+import { startApi, type ApiProcess } from './api-process';
+import { API_DIRECTORY, TEST_DATABASE_URL } from './test-database';
+
+declare global {
+  var integrationApi: ApiProcess | undefined;
+}
+
+export default async function setUpIntegrationTests(): Promise<void> {
+  execSync('npm run --silent build', { cwd: API_DIRECTORY, stdio: 'inherit' });
+  globalThis.integrationApi = await startApi(TEST_DATABASE_URL);
+  process.env.INTEGRATION_API_URL = globalThis.integrationApi.apiBaseUrl;
+}

@@ -1,0 +1,3 @@
+export default async function tearDownIntegrationTests(): Promise<void> {
+  await globalThis.integrationApi?.stopApi();
+}
