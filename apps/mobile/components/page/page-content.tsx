@@ -1,11 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 type RefreshHandler = () => Promise<unknown>;
+
+/** A fraction of the list's height: above a toast, yet low enough to keep most of a header in view. */
+const REVEALED_VIEW_POSITION = 0.7;
 
 /** Padding that keeps scrolled content clear of the home bar and the tab bar's raised action. */
 export function usePagePadding(): ViewStyle {
@@ -52,14 +55,28 @@ interface PageListProps<Item> extends Pick<
   footer?: ReactNode;
   /** Removes the gap between items, for rows in a RowCardSegment. */
   isContiguous?: boolean;
+  /** The item of `data` to scroll into view when the list loads. */
+  revealedItem?: Item;
   onRefresh?: RefreshHandler;
 }
 
 /** Virtualised page content. Items are recycled, so their state belongs in the parent. */
-export function PageList<Item>({ header, footer, isContiguous, onRefresh, ...props }: PageListProps<Item>) {
+export function PageList<Item>({
+  header,
+  footer,
+  isContiguous,
+  revealedItem,
+  onRefresh,
+  ...props
+}: PageListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
   return (
     <FlashList
       {...props}
+      ref={listRef}
+      onLoad={() => {
+        if (revealedItem) listRef.current?.scrollToItem({ item: revealedItem, viewPosition: REVEALED_VIEW_POSITION });
+      }}
       keyboardShouldPersistTaps="handled"
       // The default anchors the first visible item, which hides an item that is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
