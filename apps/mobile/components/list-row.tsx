@@ -18,6 +18,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   valueColor?: ColorName;
   valueVariant?: TextVariant;
   valueCaption?: string;
+  /** Drawn between the title and the value. */
+  badge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -37,6 +39,7 @@ export function ListRow({
   valueColor,
   valueVariant,
   valueCaption,
+  badge,
   leading,
   trailing,
   hasChevron,
@@ -61,6 +64,7 @@ export function ListRow({
             </Text>
           )}
         </View>
+        {badge}
         {value !== undefined && (
           <View style={styles.values}>
             <Amount variant={valueVariant} color={valueColor} align="right">

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-type RefreshHandler = () => Promise<unknown>;
+export type RefreshHandler = () => Promise<unknown>;
 
 /** A fraction of the list's height: above a toast, yet low enough to keep most of a header in view. */
 const REVEALED_VIEW_POSITION = 0.7;
@@ -16,7 +16,7 @@ export function usePagePadding(): ViewStyle {
   return { paddingHorizontal: spacing.screenPadding, paddingTop: spacing.md, paddingBottom: bottom + spacing.xxl };
 }
 
-function useRefreshControl(onRefresh: RefreshHandler | undefined) {
+export function useRefreshControl(onRefresh: RefreshHandler | undefined) {
   const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;

@@ -3,14 +3,20 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme/tokens';
-import { usePagePadding } from './page-content';
+import { usePagePadding, useRefreshControl, type RefreshHandler } from './page-content';
 import { PageFooter } from './page-footer';
+
+interface PageFormProps {
+  footer: ReactNode;
+  onRefresh?: RefreshHandler;
+  children: ReactNode;
+}
 
 /** Space below the focused input for its hint or error. */
 const FIELD_MESSAGE_HEIGHT = 44;
 
 /** Page content with inputs. It keeps the focused input and `footer` above the keyboard. */
-export function PageForm({ footer, children }: { footer: ReactNode; children: ReactNode }) {
+export function PageForm({ footer, onRefresh, children }: PageFormProps) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -19,6 +25,7 @@ export function PageForm({ footer, children }: { footer: ReactNode; children: Re
         bottomOffset={footerHeight - bottom + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, usePagePadding()]}
+        refreshControl={useRefreshControl(onRefresh)}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -3,11 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { DropdownAction } from '@/components/forms/dropdown';
+import { FieldLayout } from '@/components/forms/field-layout';
 import type { FormFieldProps } from '@/components/forms/form-field-props';
+import { PickerValue } from '@/components/forms/picker-value';
 import { Select } from '@/components/forms/select';
+import { Touchable } from '@/components/touchable';
 import { getSiloKey } from '@/domain/pocket-price';
 import { useAppSelector } from '@/store/hooks';
+import { radius } from '@/theme/tokens';
 import {
   getSiloName,
   hasSilo,
@@ -23,11 +28,13 @@ interface SiloSelectProps {
   value: SiloReference;
   onChange: (value: SiloReference) => void;
   isOptional?: boolean;
+  /** Opens the search at once, because iOS would show the menu behind a sheet. */
+  isInSheet?: boolean;
   error?: string;
 }
 
 /** Lists the farmer's own silos first, then all others, with a search that also accepts a typed name. */
-export function SiloSelect({ value, onChange, isOptional, ...props }: SiloSelectProps) {
+export function SiloSelect({ value, onChange, isOptional, isInSheet, ...props }: SiloSelectProps) {
   const { t } = useTranslation();
   const silos = useAppSelector(selectSilos);
   const usedSilos = useAppSelector(selectUsedSilos);
@@ -40,6 +47,8 @@ export function SiloSelect({ value, onChange, isOptional, ...props }: SiloSelect
     return label ? { value: key, label } : [];
   });
 
+  const valueText = getSiloName(value, silos) ?? t('common.choose');
+
   const actions: DropdownAction[] = [
     { label: t('common.silo.search'), icon: Search, onPress: () => setIsSearching(true) },
   ];
@@ -49,14 +58,26 @@ export function SiloSelect({ value, onChange, isOptional, ...props }: SiloSelect
 
   return (
     <>
-      <Select
-        {...props}
-        options={options}
-        actions={actions}
-        placeholder={isOptional ? t('common.optional') : undefined}
-        value={getSiloKey(value)}
-        onChange={(key) => onChange(toSiloReference(referencesByKey.get(key)))}
-      />
+      {isInSheet ? (
+        <FieldLayout {...props}>
+          <Touchable
+            aria-label={`${props.label}: ${valueText}`}
+            onPress={() => setIsSearching(true)}
+            style={styles.input}
+          >
+            <PickerValue icon={Search} text={valueText} isPlaceholder={!hasSilo(value)} hasError={!!props.error} />
+          </Touchable>
+        </FieldLayout>
+      ) : (
+        <Select
+          {...props}
+          options={options}
+          actions={actions}
+          placeholder={isOptional ? t('common.optional') : undefined}
+          value={getSiloKey(value)}
+          onChange={(key) => onChange(toSiloReference(referencesByKey.get(key)))}
+        />
+      )}
       {isSearching && (
         <SiloSearchSheet
           silos={silos}
@@ -80,3 +101,7 @@ export function SiloField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return <SiloSelect {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
+
+const styles = StyleSheet.create({
+  input: { borderRadius: radius.input },
+});
