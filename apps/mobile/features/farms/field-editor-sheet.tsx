@@ -52,7 +52,7 @@ function FieldForm({ farm, field }: { farm: Farm; field?: Field }) {
     void confirmDelete({
       recordType: 'field',
       id,
-      title: t('farms.field.deleteTitle', { name }),
+      title: t('farms.delete.title', { name }),
       message: t('farms.field.deleteMessage', { count: planCount }),
       deletedMessage: t('farms.field.deleted'),
       onConfirmed: closeEditor,

@@ -1,3 +1,34 @@
 import type { Translations } from '../translations';
 
-export const overheads: Translations['overheads'] = {};
+export const overheads: Translations['overheads'] = {
+  title: 'Oorhoofse koste',
+  add: 'Voeg oorhoofse koste by',
+  total: 'Totale oorhoofse koste',
+  profitAfter: 'Wins ná oorhoofse koste',
+  noCompletePlan: 'Wys sodra ’n gewasplan ’n begroting en ’n prys het',
+  excludedPlans_one: 'Sonder {{count}} onvolledige plan',
+  excludedPlans_other: 'Sonder {{count}} onvolledige planne',
+  emptyTitle: 'Nog geen oorhoofse koste nie',
+  emptyMessage:
+    'Voeg huur, salarisse, paaiemente en ander koste by wat aan geen gewas behoort nie, en sien wat die seisoen vir jou oorlaat.',
+  noSeasonMessage: 'Oorhoofse koste word per seisoen gehou. Voeg eers ’n seisoen by.',
+  suggestions: {
+    rent: 'Huur',
+    salaries: 'Salarisse',
+    instalments: 'Paaiemente',
+    insurance: 'Versekering',
+    electricity: 'Elektrisiteit',
+  },
+  editor: {
+    newTitle: 'Nuwe oorhoofse koste',
+    editTitle: 'Wysig oorhoofse koste',
+    label: 'Waarvoor is dit?',
+    amount: 'Bedrag vir die seisoen',
+    amountHint: 'Die hele seisoen se bedrag vir al jou plase, sonder BTW.',
+    saved: 'Oorhoofse koste gestoor',
+    delete: 'Skrap oorhoofse koste',
+    deleteTitle: 'Skrap {{label}}?',
+    deleteMessage: '{{amount}} word van hierdie seisoen se oorhoofse koste afgetrek.',
+    deleted: 'Oorhoofse koste geskrap',
+  },
+};

@@ -1,3 +1,47 @@
 import type { Translations } from '../translations';
 
-export const rainfall: Translations['rainfall'] = {};
+export const rainfall: Translations['rainfall'] = {
+  add: 'Teken reën aan',
+  import: 'Voer reënval uit ’n sigblad in',
+  period: 'Tydperk',
+  allReadings: 'Alle metings',
+  seasonTotal: 'Seisoentotaal',
+  overallTotal: 'Totaal aangeteken',
+  lastRainToday: 'Laaste reën vandag',
+  lastRainYesterday: 'Laaste reën gister',
+  lastRainOn: 'Laaste reën op {{date}}',
+  noRain: 'Nog geen reën aangeteken nie',
+  emptyMessage: 'Teken ná elke bui aan wat die reënmeter wys, en sien hoe die seisoen met die vorige een vergelyk.',
+  emptySeason: 'Geen metings van {{startDate}} tot {{endDate}} nie.',
+  showOthers_one: 'Wys {{count}} meting buite hierdie seisoen',
+  showOthers_other: 'Wys {{count}} metings buite hierdie seisoen',
+  noSeason: 'Voeg ’n seisoen by om sy totaal en ’n grafiek per maand te sien.',
+  overLimitRow: 'Hierdie dag tel op tot meer as {{limit}}',
+  overLimitNotice_one: '{{date}} tel op tot meer as {{limit}}. Is dit dalk op twee fone aangeteken?',
+  overLimitNotice_other:
+    '{{count}} dae tel op tot meer as {{limit}}, die jongste op {{date}}. Is dit dalk op twee fone aangeteken?',
+  chart: {
+    title: 'Per maand',
+    yearBefore: 'Vorige jaar',
+    description: 'Reënval per maand in {{season}}. {{months}}',
+    month: '{{month}}: {{amount}}.',
+    comparedMonth: '{{month}}: {{amount}}, teenoor {{previousAmount}} ({{previousSeason}}).',
+  },
+  editor: {
+    editTitle: 'Wysig reënmeting',
+    amount: 'Reën gemeet',
+    date: 'Datum',
+    note: 'Nota',
+    defaultFarmName: 'My plaas',
+    newFarmHint: 'Reën word per plaas gehou, so dit voeg ook jou eerste plaas by.',
+    futureDate: 'Kies vandag of ’n vroeër datum',
+    overDailyLimit: 'Dit maak {{total}} vir die dag. Die meeste is {{limit}}.',
+    existing_one: '{{amount}} is reeds vir hierdie dag aangeteken. Hierdie meting kom daarby.',
+    existing_other: '{{amount}} is reeds vir hierdie dag aangeteken, in {{count}} metings. Hierdie een kom daarby.',
+    saved: '{{amount}} gestoor',
+    delete: 'Skrap reënmeting',
+    deleteTitle: 'Skrap hierdie reënmeting?',
+    deleteMessage: '{{amount}} op {{date}} word van jou totale afgetrek.',
+    deleted: 'Reënmeting geskrap',
+  },
+};

@@ -1,1 +1,32 @@
-export const overheads = {} as const;
+export const overheads = {
+  title: 'Overheads',
+  add: 'Add overhead',
+  total: 'Total overheads',
+  profitAfter: 'Profit after overheads',
+  noCompletePlan: 'Shows once a crop plan has a budget and a price',
+  excludedPlans_one: 'Excludes {{count}} incomplete plan',
+  excludedPlans_other: 'Excludes {{count}} incomplete plans',
+  emptyTitle: 'No overheads yet',
+  emptyMessage:
+    'Add rent, salaries, instalments and other costs that belong to no crop, and see what the season leaves you.',
+  noSeasonMessage: 'Overheads are kept per season. Add a season first.',
+  suggestions: {
+    rent: 'Rent',
+    salaries: 'Salaries',
+    instalments: 'Instalments',
+    insurance: 'Insurance',
+    electricity: 'Electricity',
+  },
+  editor: {
+    newTitle: 'New overhead',
+    editTitle: 'Edit overhead',
+    label: 'What is it for?',
+    amount: 'Amount for the season',
+    amountHint: 'The whole season’s amount for all your farms, excluding VAT.',
+    saved: 'Overhead saved',
+    delete: 'Delete overhead',
+    deleteTitle: 'Delete {{label}}?',
+    deleteMessage: '{{amount}} comes off this season’s overheads.',
+    deleted: 'Overhead deleted',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { RainfallEditorSheet as default } from '@/features/rainfall/rainfall-editor-sheet';

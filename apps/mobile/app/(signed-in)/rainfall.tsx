@@ -1,0 +1,1 @@
+export { RainfallScreen as default } from '@/features/rainfall/rainfall-screen';
