@@ -1,0 +1,1 @@
+export { ContractEditorScreen as default } from '@/features/contracts/contract-editor-screen';

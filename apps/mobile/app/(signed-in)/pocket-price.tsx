@@ -1,0 +1,1 @@
+export { PocketPriceScreen as default } from '@/features/market/pocket-price-screen';

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RowCard } from '@/components/card';
+import { CropTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { CropPosition } from '@/domain/crop-position';
+import { getCropName } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
+import { spacing } from '@/theme/tokens';
+import { OverMarketedNotice, PercentMarketedBadge, PositionBar } from './position-bar';
+
+interface CropPositionListProps {
+  positions: CropPosition[];
+  onSelect: (cropKey: string) => void;
+}
+
+/** Every crop's position in one card. */
+export function CropPositionList({ positions, onSelect }: CropPositionListProps) {
+  const { t } = useTranslation();
+  const { formatTonnes, formatRandPerTonne } = useFormatter();
+  return (
+    <>
+      <RowCard>
+        {positions.map((position) => (
+          <Touchable
+            key={position.cropKey}
+            testID="crop-position"
+            onPress={() => onSelect(position.cropKey)}
+            style={styles.row}
+          >
+            <ListRow
+              isFlush
+              leading={<CropTile crop={position.crop} />}
+              title={getCropName(position, t)}
+              subtitle={t('contracts.position.progress', {
+                marketed: formatTonnes(position.marketedTonnes),
+                expected: formatTonnes(position.productionTonnes),
+              })}
+              value={position.averageLockedPrice ? formatRandPerTonne(position.averageLockedPrice) : undefined}
+            />
+            <View style={styles.progress}>
+              <View style={styles.bar}>
+                <PositionBar position={position} />
+              </View>
+              <View style={styles.percent}>
+                <PercentMarketedBadge position={position} />
+              </View>
+            </View>
+            <OverMarketedNotice position={position} />
+          </Touchable>
+        ))}
+      </RowCard>
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        {t('contracts.position.legend')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  bar: { flex: 1 },
+  percent: { minWidth: 56, alignItems: 'flex-end' },
+});

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import type { Season } from '@/api/records';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { CropTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import type { CommodityQuotes } from '@/domain/marketing';
+import { findHarvestQuote } from '@/domain/quote';
+import { joinDetails } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
+import { spacing } from '@/theme/tokens';
+import { DelayedBadge } from './delayed-badge';
+
+/** A collapsed card shows this many of the nearest months, and the harvest month. */
+const COLLAPSED_MONTH_COUNT = 3;
+
+export function CommodityCard({ group, season }: { group: CommodityQuotes; season: Season | undefined }) {
+  const { t } = useTranslation();
+  const { formatMonth, formatDateTime, formatRandPerTonne } = useFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { commodity, isPlanned, quotes } = group;
+
+  const harvestQuote = season && isPlanned ? findHarvestQuote(quotes, commodity, season) : undefined;
+  const collapsedQuotes = quotes.filter((quote, index) => index < COLLAPSED_MONTH_COUNT || quote === harvestQuote);
+  const hiddenCount = quotes.length - collapsedQuotes.length;
+
+  return (
+    <Card testID="commodity-card" style={styles.card}>
+      <View style={styles.header}>
+        <CropTile crop={commodity} />
+        <Text role="heading" variant="title" style={styles.title}>
+          {t(`terms.crops.${commodity}`)}
+        </Text>
+        {isPlanned && <Badge label={t('market.quotes.planned')} />}
+      </View>
+      {(isExpanded ? quotes : collapsedQuotes).map((quote, index) => (
+        <Fragment key={quote.contractMonth}>
+          {index > 0 && <Divider bold style={styles.divider} />}
+          <ListRow
+            title={joinDetails(
+              formatMonth(quote.contractMonth),
+              quote === harvestQuote && t('market.quotes.harvestMonth'),
+            )}
+            subtitle={joinDetails(formatDateTime(quote.sourceTimestamp), quote.isSample && t('market.quotes.sample'))}
+            badge={<DelayedBadge quote={quote} />}
+            value={formatRandPerTonne(quote.price)}
+            hasChevron
+            onPress={() =>
+              router.navigate({ pathname: '/pocket-price', params: { commodity, contractMonth: quote.contractMonth } })
+            }
+          />
+        </Fragment>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          label={isExpanded ? t('market.quotes.showFewer') : t('market.quotes.showMore', { count: hiddenCount })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingBottom: spacing.xs, overflow: 'hidden' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  title: { flexGrow: 1 },
+  divider: { marginHorizontal: spacing.lg },
+});

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import type { CropPlan, Quote, RecordEdit } from '@/api/records';
+import { ComparisonTable } from '@/components/comparison-table';
+import { useConfirmation } from '@/components/overlays/confirmation';
+import { showToast } from '@/components/overlays/toast';
+import type { PlanSummary } from '@/domain/plan-summary';
+import { getSiloKey } from '@/domain/pocket-price';
+import { calculateProjection } from '@/domain/projection';
+import { useRecordActions } from '@/features/records/use-record-actions';
+import { getSiloName, hasSilo, selectSilos, type SiloReference } from '@/features/silos/silo-reference';
+import { getPlanName } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
+import { useAppStore } from '@/store/hooks';
+import { selectPlanById } from '@/store/selectors/plans';
+
+interface NewPlanPrice {
+  price: number;
+  /** Undefined for a typed SAFEX price. */
+  quote: Quote | undefined;
+  silo: SiloReference;
+}
+
+function buildPlanPriceEdit(plan: CropPlan, { price, quote }: NewPlanPrice): RecordEdit {
+  return {
+    recordType: 'cropPlan',
+    record: {
+      ...plan,
+      planPrice: price,
+      planPriceSource: quote ? 'market' : 'manual',
+      planPriceContractMonth: quote?.contractMonth ?? null,
+      planPriceSetAt: new Date().toISOString(),
+    },
+  };
+}
+
+/** Returns a function that confirms the old and new price and profit, then saves exactly the price it displayed. */
+export function usePlanPriceReplacement() {
+  const { t } = useTranslation();
+  const { formatRand, formatRandPerTonne, formatTonnes } = useFormatter();
+  const store = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const { saveRecordsInBackground } = useRecordActions();
+
+  function describeReplacement({ plan, projection }: PlanSummary, { quote, silo }: NewPlanPrice): string {
+    const silos = selectSilos(store.getState());
+    const sentences = [`${getPlanName(plan, t)}.`];
+    if (projection.marketedTonnes.gt(0)) {
+      sentences.push(t('market.replace.lockedTonnes', { tonnes: formatTonnes(projection.marketedTonnes) }));
+    }
+    if (hasSilo(plan) && getSiloKey(plan) !== getSiloKey(silo)) {
+      sentences.push(
+        t('market.replace.otherSilo', { silo: getSiloName(silo, silos), planSilo: getSiloName(plan, silos) }),
+      );
+    }
+    if (quote?.isSample) sentences.push(t('market.replace.sample'));
+    return sentences.join(' ');
+  }
+
+  return async function replacePlanPrice(summary: PlanSummary, newPrice: NewPlanPrice): Promise<void> {
+    const { plan, projection } = summary;
+    // The plan changes, not a scenario, because costs that are a percentage of revenue follow the plan price.
+    const newProjection = calculateProjection({ ...summary, plan: { ...plan, planPrice: newPrice.price } });
+    const rows = [
+      {
+        label: t('terms.figures.planPrice'),
+        currentValue: formatRandPerTonne(plan.planPrice),
+        newValue: formatRandPerTonne(newPrice.price),
+      },
+      {
+        label: t('terms.figures.profit'),
+        currentValue: formatRand(projection.profit),
+        newValue: formatRand(newProjection.profit),
+      },
+    ];
+    const hasPlanPrice = plan.planPrice != null;
+    const isConfirmed = await requestConfirmation({
+      title: hasPlanPrice ? t('market.replace.title') : t('market.replace.firstTitle'),
+      message: describeReplacement(summary, newPrice),
+      content: <ComparisonTable rows={rows} />,
+      confirmLabel: t('market.replace.action'),
+      cancelLabel: hasPlanPrice ? t('market.replace.keep') : undefined,
+    });
+    if (!isConfirmed) return;
+
+    // A sync may have edited or deleted the plan while the confirmation was open.
+    const latestPlan = selectPlanById(store.getState(), plan.id);
+    if (latestPlan) saveRecordsInBackground([buildPlanPriceEdit(latestPlan, newPrice)], t('market.replace.saved'));
+    else showToast({ message: t('common.missingRecord.message'), isError: true });
+  };
+}
