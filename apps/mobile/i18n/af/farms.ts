@@ -27,6 +27,7 @@ export const farms: Translations['farms'] = {
   },
   editor: {
     newTitle: 'Nuwe plaas',
+    newSubtitle: 'Voeg daarna sy lande by',
     editTitle: 'Wysig plaas',
     name: 'Plaasnaam',
     province: 'Provinsie',
@@ -37,14 +38,14 @@ export const farms: Translations['farms'] = {
   detail: {
     totalArea: 'Totale oppervlakte',
     planned: '{{hectares}} beplan in {{season}}',
-    seasonRain: 'Tot dusver in {{season}}',
+    unplanned: '{{hectares}} onbeplan',
     noSeasonRain: 'Teken aan wat die reënmeter wys',
     fields: 'Lande',
     addField: 'Voeg land by',
     importFields: 'Voer lande uit ’n sigblad in',
     emptyTitle: 'Nog geen lande nie',
     emptyMessage: 'Voeg elke land een keer by, dan word sy hektaar ingevul wanneer jy dit beplan.',
-    plansWithoutField: 'Beplan sonder ’n gestoorde land',
+    unsavedField: 'nie ’n gestoorde land nie',
   },
   delete: {
     action: 'Skrap plaas',

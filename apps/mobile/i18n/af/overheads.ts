@@ -2,6 +2,7 @@ import type { Translations } from '../translations';
 
 export const overheads: Translations['overheads'] = {
   title: 'Oorhoofse koste',
+  allFarms: 'Alle plase',
   add: 'Voeg oorhoofse koste by',
   total: 'Totale oorhoofse koste',
   profitAfter: 'Wins ná oorhoofse koste',

@@ -12,7 +12,6 @@ export const seasons: Translations['seasons'] = {
   contracts: 'Kontrakte',
   active: 'Aktiewe seisoen',
   activate: 'Maak aktief',
-  activateLabel: 'Maak aktief: {{label}}',
   activated: '{{label}} is nou die aktiewe seisoen',
   edit: 'Wysig {{label}}',
   startFromEarlier: 'Begin met ’n vorige seisoen',

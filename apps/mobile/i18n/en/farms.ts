@@ -25,6 +25,7 @@ export const farms = {
   },
   editor: {
     newTitle: 'New farm',
+    newSubtitle: 'Add its fields next',
     editTitle: 'Edit farm',
     name: 'Farm name',
     province: 'Province',
@@ -35,14 +36,14 @@ export const farms = {
   detail: {
     totalArea: 'Total area',
     planned: '{{hectares}} planned in {{season}}',
-    seasonRain: 'So far in {{season}}',
+    unplanned: '{{hectares}} unplanned',
     noSeasonRain: 'Record what the gauge shows',
     fields: 'Fields',
     addField: 'Add field',
     importFields: 'Import fields from a spreadsheet',
     emptyTitle: 'No fields yet',
     emptyMessage: 'Add each field once, and its hectares fill in whenever you plan it.',
-    plansWithoutField: 'Planned without a saved field',
+    unsavedField: 'not a saved field',
   },
   delete: {
     action: 'Delete farm',

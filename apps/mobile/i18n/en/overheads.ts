@@ -1,5 +1,6 @@
 export const overheads = {
   title: 'Overheads',
+  allFarms: 'All farms',
   add: 'Add overhead',
   total: 'Total overheads',
   profitAfter: 'Profit after overheads',

@@ -10,7 +10,6 @@ export const seasons = {
   contracts: 'Contracts',
   active: 'Active season',
   activate: 'Make active',
-  activateLabel: 'Make active: {{label}}',
   activated: '{{label}} is now the active season',
   edit: 'Edit {{label}}',
   startFromEarlier: 'Start from an earlier season',

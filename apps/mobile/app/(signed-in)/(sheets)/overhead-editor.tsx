@@ -1,0 +1,1 @@
+export { OverheadEditorSheet as default } from '@/features/overheads/overhead-editor-sheet';

@@ -1,0 +1,1 @@
+export { SeasonEditorSheet as default } from '@/features/seasons/season-editor-sheet';

@@ -1,0 +1,1 @@
+export { FarmEditorScreen as default } from '@/features/farms/farm-editor-screen';

@@ -1,0 +1,1 @@
+export { FarmDetailScreen as default } from '@/features/farms/farm-detail-screen';

@@ -1,0 +1,1 @@
+export { OverheadsScreen as default } from '@/features/overheads/overheads-screen';

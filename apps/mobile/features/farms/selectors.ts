@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Farm } from '@/api/records';
+import { groupBy } from '@/domain/collections';
+import { calculateLandUse, listEarlierPlans, type LandUse } from '@/domain/land-use';
+import { calculateSeasonRainfall } from '@/domain/rainfall';
+import { selectFarmById, selectFarms, selectFieldsByFarm, selectRainfallByFarm } from '@/store/selectors/farms';
+import { selectPlansByFarm } from '@/store/selectors/plans';
+import { createListSelector, selectRecordTables } from '@/store/selectors/record-tables';
+import { selectActiveSeason, selectSeasons } from '@/store/selectors/seasons';
+
+/** One farm in the active season. */
+export interface FarmOverview extends LandUse {
+  farm: Farm;
+  /** `null` without a season. */
+  seasonRainfallMm: number | null;
+}
+
+export const selectFarmOverview = createSelector(
+  [selectFarmById, selectFieldsByFarm, selectPlansByFarm, selectRainfallByFarm, selectActiveSeason],
+  (farm, fields, plans, observations, season): FarmOverview | undefined => {
+    if (!farm) return undefined;
+    const seasonPlans = plans.filter(({ seasonId }) => seasonId === season?.id);
+    const seasonRainfallMm = season ? calculateSeasonRainfall(observations, season) : null;
+    return { farm, seasonRainfallMm, ...calculateLandUse(fields, seasonPlans) };
+  },
+);
+
+export const selectFarmOverviews = createListSelector([selectRecordTables, selectFarms], (records, farms) =>
+  farms.flatMap(({ id }) => selectFarmOverview({ data: { records } }, id) ?? []),
+);
+
+/** The plans of a farm's earlier seasons, newest first. */
+export const selectEarlierPlansByFieldId = createSelector(
+  [selectPlansByFarm, selectSeasons, selectActiveSeason],
+  (plans, seasons, activeSeason) =>
+    new Map(
+      [...groupBy(plans, ({ fieldId }) => fieldId)].map(([fieldId, fieldPlans]) => [
+        fieldId,
+        activeSeason && listEarlierPlans(fieldPlans, seasons, activeSeason),
+      ]),
+    ),
+);

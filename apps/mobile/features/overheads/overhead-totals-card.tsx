@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '@/components/amount';
+import { GradientCard } from '@/components/gradient-card';
+import { Text } from '@/components/text';
+import type { Portfolio } from '@/domain/portfolio';
+import { useFormatter } from '@/i18n/use-formatter';
+import { useAppTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+export function OverheadTotalsCard({ portfolio }: { portfolio: Portfolio }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { formatRand } = useFormatter();
+  const { profit, overheadTotal, profitAfterOverheads, incompletePlanCount } = portfolio;
+  const operands = [
+    { label: t('terms.figures.projectedProfit'), amount: profit, testID: 'profit-before-overheads' },
+    { label: t('overheads.total'), amount: overheadTotal, testID: 'overhead-total' },
+  ];
+  return (
+    <GradientCard gradient={profitAfterOverheads?.lt(0) ? 'loss' : 'profit'}>
+      <Text variant="label" color="onGradient">
+        {t('overheads.profitAfter')}
+      </Text>
+      <Amount variant="display" color="onGradient" testID="overheads-net-profit">
+        {formatRand(profitAfterOverheads)}
+      </Amount>
+      {(profit === null || incompletePlanCount > 0) && (
+        <Text variant="caption" color="onGradient">
+          {profit === null
+            ? t('overheads.noCompletePlan')
+            : t('overheads.excludedPlans', { count: incompletePlanCount })}
+        </Text>
+      )}
+      <View style={[styles.operands, { borderColor: colors.gradientTrack }]}>
+        {operands.map(({ label, amount, testID }) => (
+          <View key={testID} style={styles.operand}>
+            <Text variant="caption" color="onGradient">
+              {label}
+            </Text>
+            <Amount color="onGradient" testID={testID}>
+              {formatRand(amount)}
+            </Amount>
+          </View>
+        ))}
+      </View>
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  operands: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+  },
+  operand: { flexGrow: 1 },
+});
