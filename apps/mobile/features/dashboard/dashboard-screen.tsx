@@ -82,7 +82,7 @@ function SeasonOverview({ portfolio, summaries, onRefresh }: SeasonOverviewProps
       header={
         <>
           <ProfitCard portfolio={portfolio} />
-          {portfolio.hasOverheads && <OverheadsCard portfolio={portfolio} />}
+          {portfolio.hasOverheads && <OverheadsCard profitAfterOverheads={portfolio.profitAfterOverheads} />}
           <ContractNotices portfolio={portfolio} />
           {visibleItems.length > 0 && <SectionHeader title={t('dashboard.incompleteBudgets')} action={toggleAction} />}
         </>

@@ -6,7 +6,7 @@ import { getProfitColor } from '@/components/profit-color';
 import type { Portfolio } from '@/domain/portfolio';
 import { useFormatter } from '@/i18n/use-formatter';
 
-export function OverheadsCard({ portfolio: { profitAfterOverheads } }: { portfolio: Portfolio }) {
+export function OverheadsCard({ profitAfterOverheads }: Pick<Portfolio, 'profitAfterOverheads'>) {
   const { t } = useTranslation();
   const { formatRand } = useFormatter();
   return (

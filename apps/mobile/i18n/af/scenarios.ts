@@ -2,7 +2,7 @@ import type { Translations } from '../translations';
 
 export const scenarios: Translations['scenarios'] = {
   profitPerHectare: 'Wins per hektaar',
-  cost: 'Koste',
+  profitBeforeOverheads: 'Wins voor oorhoofse koste',
   contractedRevenue: 'Inkomste uit kontrakte',
   requiredPrice: 'Jou onverkoopte {{tonnes}} moet {{price}} behaal om die direkte koste te dek.',
   costCovered: 'Teen die verwagte opbrengs dek jou kontrakte reeds die direkte koste.',
@@ -11,11 +11,14 @@ export const scenarios: Translations['scenarios'] = {
   shortfall: {
     label: 'Tekort op kontrakte',
     tonnes: '{{tonnes}} tekort op kontrakte',
+    briefTonnes: '{{tonnes}} tekort',
     afterBuyOut: '{{profit}} ná uitkoop',
   },
   buyOut: {
+    title: 'As jy nie kan lewer nie',
     profit: 'Wins ná uitkoop',
     price: 'Uitkoopprys',
+    cost: 'Uitkoopkoste',
     assumption: 'Veronderstelde uitkoopprys: {{price}}',
     defaultRule:
       'Pryse styg in ’n droogte, dus neem ons aan jy koop die tekort uit teen {{percent}}% bo die hoogste van jou planprys en vasgestelde prys.',
@@ -26,13 +29,14 @@ export const scenarios: Translations['scenarios'] = {
   },
   grid: {
     title: 'Prys en opbrengs',
+    needsPrice: 'Voeg ’n planprys by om te sien hoe prys en opbrengs jou wins raak.',
     step: 'Stapgrootte',
     unit: 'Wys wins as',
-    total: 'Totaal',
-    perHectare: 'Per hektaar',
+    profit: 'Totaal',
+    profitPerHa: 'Per hektaar',
     captions: {
-      total: 'Wins in rand, volgens prys van onverkoopte graan (R/t)',
-      perHectare: 'Wins in R/ha, volgens prys van onverkoopte graan (R/t)',
+      profit: 'Wins in rand, volgens prys van onverkoopte graan (R/t)',
+      profitPerHa: 'Wins in R/ha, volgens prys van onverkoopte graan (R/t)',
     },
     cell: '{{yieldPerHa}} teen {{price}}',
     lockedTonnes: '{{tonnes}} bly in elke blokkie teen jou vasgestelde {{price}}.',

@@ -1,3 +1,20 @@
 import type { Translations } from '../translations';
 
-export const summary: Translations['summary'] = {};
+export const summary: Translations['summary'] = {
+  filters: { farmIds: 'Plase', fieldKeys: 'Lande', seasonIds: 'Seisoene' },
+  total: 'Totaal',
+  planCount_one: '{{count}} plan',
+  planCount_other: '{{count}} planne',
+  cost: 'Koste',
+  incomplete: 'Onvolledig',
+  profitNote: 'Wins is voor oorhoofse koste.',
+  selectionTitle: '{{selectedCount}} van {{planCount}} gemerk',
+  selectAll: 'Merk almal',
+  selectNone: 'Merk geen',
+  noSelection: 'Merk die planne hieronder wat jy wil vergelyk.',
+  noResults: { title: 'Geen planne pas nie', message: 'Kies ander plase, lande of seisoene.' },
+  empty: {
+    title: 'Nog niks om te vergelyk nie',
+    message: 'Jou gewasplanne sal hier langs mekaar staan, met hul totale.',
+  },
+};

@@ -1,6 +1,6 @@
 export const scenarios = {
   profitPerHectare: 'Profit per hectare',
-  cost: 'Cost',
+  profitBeforeOverheads: 'Profit before overheads',
   contractedRevenue: 'Revenue from contracts',
   requiredPrice: 'Your unsold {{tonnes}} must fetch {{price}} to cover direct costs.',
   costCovered: 'At the expected yield, your contracts already cover the direct costs.',
@@ -9,11 +9,14 @@ export const scenarios = {
   shortfall: {
     label: 'Short on contracts',
     tonnes: '{{tonnes}} short on contracts',
+    briefTonnes: '{{tonnes}} short',
     afterBuyOut: '{{profit}} after buy-out',
   },
   buyOut: {
+    title: 'If you cannot deliver',
     profit: 'Profit after buy-out',
     price: 'Buy-out price',
+    cost: 'Buy-out cost',
     assumption: 'Assumed buy-out price: {{price}}',
     defaultRule:
       'Prices rise in a drought, so we assume you buy out missing tonnes at {{percent}}% above your plan or locked price, whichever is higher.',
@@ -24,13 +27,14 @@ export const scenarios = {
   },
   grid: {
     title: 'Price and yield',
+    needsPrice: 'Add a plan price to see how price and yield move your profit.',
     step: 'Step size',
     unit: 'Show profit as',
-    total: 'Total',
-    perHectare: 'Per hectare',
+    profit: 'Total',
+    profitPerHa: 'Per hectare',
     captions: {
-      total: 'Profit in rand, by price of unsold grain (R/t)',
-      perHectare: 'Profit in R/ha, by price of unsold grain (R/t)',
+      profit: 'Profit in rand, by price of unsold grain (R/t)',
+      profitPerHa: 'Profit in R/ha, by price of unsold grain (R/t)',
     },
     cell: '{{yieldPerHa}} at {{price}}',
     lockedTonnes: '{{tonnes}} stay at your locked {{price}} in every cell.',

@@ -1,0 +1,1 @@
+export { WhatIfScreen as default } from '@/features/what-if/what-if-screen';

@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/amount';
+import { RowCard } from '@/components/card';
+import { GradientCard } from '@/components/gradient-card';
+import { CropTile } from '@/components/icon-tile';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { getProfitColor } from '@/components/profit-color';
+import { SectionHeader } from '@/components/section-header';
+import { Text } from '@/components/text';
+import { BUY_OUT_PREMIUM_PERCENT } from '@/domain/outcome';
+import type { Portfolio } from '@/domain/portfolio';
+import type { CropWhatIf, WhatIfResult } from '@/domain/what-if';
+import { OverheadsCard } from '@/features/dashboard/overheads-card';
+import { describeProfitScope, describeShortfall, describeUnpricedTonnes } from '@/features/scenarios/outcome-labels';
+import { getCropName, joinDetails } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
+
+interface ResultProps {
+  result: WhatIfResult;
+  portfolio: Portfolio;
+}
+
+export const WhatIfProfitCard = memo(function WhatIfProfitCard({ result, portfolio }: ResultProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { profit, profitDifference } = result;
+
+  function describeDifference(): string | null {
+    if (!profitDifference) return describeUnpricedTonnes(result, t, formatter);
+    if (profitDifference.eq(0)) return t('whatIf.sameAsPlan');
+    const difference = formatter.formatRand(profitDifference.abs());
+    return t(profitDifference.gt(0) ? 'whatIf.abovePlan' : 'whatIf.belowPlan', { difference });
+  }
+
+  return (
+    <GradientCard gradient={profit?.lt(0) ? 'loss' : 'profit'}>
+      <Text variant="label" color="onGradient">
+        {t('terms.figures.profit')}
+      </Text>
+      <Amount variant="display" color="onGradient" testID="what-if-profit">
+        {formatter.formatRand(profit)}
+      </Amount>
+      {/* Always one line: a change in height would move the sliders during a drag. */}
+      <Amount color="onGradient">{describeDifference() ?? ''}</Amount>
+      <Text variant="caption" color="onGradient">
+        {describeProfitScope(portfolio.incompletePlanCount, t)}
+      </Text>
+    </GradientCard>
+  );
+});
+
+export const WhatIfDetails = memo(function WhatIfDetails({ result, portfolio }: ResultProps) {
+  const { t } = useTranslation();
+  const shortfall = describeShortfall(result, t, useFormatter());
+  return (
+    <>
+      {shortfall && <Notice tone="warning" message={shortfall} />}
+      {portfolio.hasOverheads && <OverheadsCard profitAfterOverheads={result.profitAfterOverheads} />}
+      <SectionHeader title={t('whatIf.byCrop')} />
+      <RowCard>
+        {result.crops.map((crop) => (
+          <CropResultRow key={crop.position.cropKey} crop={crop} />
+        ))}
+      </RowCard>
+      {result.profitAfterBuyOut && (
+        <Notice tone="neutral" message={t('whatIf.buyOutRule', { percent: BUY_OUT_PREMIUM_PERCENT })} />
+      )}
+    </>
+  );
+});
+
+function CropResultRow({ crop }: { crop: CropWhatIf }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { position, profit, plannedProfit } = crop;
+  return (
+    <ListRow
+      leading={<CropTile crop={position.crop} />}
+      title={getCropName(position, t)}
+      subtitle={joinDetails(
+        !plannedProfit && t('summary.incomplete'),
+        describeUnpricedTonnes(crop, t, formatter),
+        crop.hasShortfall &&
+          t('scenarios.shortfall.briefTonnes', { tonnes: formatter.formatTonnes(crop.shortfallTonnes) }),
+      )}
+      subtitleColor="onWarningContainer"
+      value={formatter.formatRand(profit)}
+      valueColor={getProfitColor(profit)}
+      valueCaption={plannedProfit ? t('whatIf.planProfit', { profit: formatter.formatRand(plannedProfit) }) : undefined}
+      testID={`what-if-${position.cropKey}`}
+    />
+  );
+}
