@@ -8,6 +8,7 @@ import type {
   FarmInputPrice,
   Field,
   OverheadCost,
+  Quote,
   Rainfall,
   RecordByType,
   RecordType,
@@ -145,6 +146,11 @@ export function buildFarmInputPrice(overrides: Partial<FarmInputPrice> = {}): Fa
 
 export function buildOverheadCost(overrides: Partial<OverheadCost> = {}): OverheadCost {
   return { ...buildSyncFields(OVERHEAD_ID), seasonId: SEASON_ID, label: 'Rent', amount: 150000, ...overrides };
+}
+
+export function buildQuote(overrides: Partial<Quote> = {}): Quote {
+  const sourceTimestamp = '2027-01-09T08:40:00.000Z';
+  return { commodity: 'maize-white', contractMonth: '2027-07', price: 4150, sourceTimestamp, ...overrides };
 }
 
 export type RecordLists = { [Type in RecordType]?: RecordByType[Type][] };
