@@ -59,3 +59,9 @@ export function parseDecimalInput(text: string, limits: DecimalLimits): DecimalI
   if (value === undefined) return { status: 'outOfRange' };
   return candidates.length > 1 ? { status: 'ambiguous', candidates } : { status: 'valid', value };
 }
+
+/** For live previews, which need no reason why `text` is not a value. */
+export function parseValidDecimal(text: string, limits: DecimalLimits): number | null {
+  const result = parseDecimalInput(text, limits);
+  return result.status === 'valid' ? result.value : null;
+}

@@ -10,3 +10,7 @@ export function getNameSortKey(name: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }
+
+export function findByName<Named extends { name: string }>(records: readonly Named[], name: string): Named | undefined {
+  return records.find((record) => normaliseLabel(record.name) === normaliseLabel(name));
+}
