@@ -13,6 +13,10 @@ export interface BudgetTarget {
   costLines: readonly CostLineInput[];
 }
 
+export function isBudgetEmpty({ budget, costLines }: BudgetSource): boolean {
+  return !budget?.combinedPerHa && costLines.length === 0;
+}
+
 /** A budget has the id of its plan, so two offline phones cannot create two. */
 export function buildBudgetEdit(planId: string, { mode, combinedPerHa = null }: BudgetInput): RecordEdit {
   return { recordType: 'budget', record: { id: planId, cropPlanId: planId, mode, combinedPerHa } };

@@ -4,14 +4,12 @@ export const budget: Translations['budget'] = {
   mode: 'Soort begroting',
   modes: { combined: 'Een bedrag', itemised: 'Per item' },
   modeInUse: {
-    combined: 'Dié plan reken nog met jou een bedrag van {{amount}}. Dit bly behoue as jy per item begroot.',
-    itemised: 'Dié plan reken nog met jou items van {{amount}}. Hulle bly behoue as jy een bedrag gebruik.',
+    combined:
+      'Dié plan reken met jou een bedrag van {{amount}} totdat jy hier ’n koste stoor. Jy kan altyd terugskakel.',
+    itemised: 'Dié plan reken met jou items van {{amount}} totdat jy hier ’n bedrag stoor. Jy kan altyd terugskakel.',
   },
-  useMode: { combined: 'Gebruik dié bedrag', itemised: 'Gebruik dié koste' },
-  switchTitle: 'Skakel oor na ’n onvolledige begroting?',
-  switchMessage:
-    'Die plan wys geen wins totdat elke koste sy bedrae het nie. Jou een bedrag van {{amount}} bly behoue, en jy kan terugskakel.',
-  switchConfirm: 'Begroot per item',
+  modeChanged: 'Dié plan reken nou met {{amount}}',
+  unsavedAmount: 'Jou koste per hektaar is nog nie gestoor nie.',
   complete: 'Begroting volledig',
   incomplete: 'Begroting onvolledig',
   total: 'Totaal vir {{hectares}}',
@@ -85,6 +83,8 @@ export const budget: Translations['budget'] = {
     addToPriceList: 'Voeg by die insetpryslys',
     addToPriceListDescription: 'Verander dit later daar vir elke plan wat dit gebruik',
     duplicatePriceName: 'Die pryslys het reeds “{{name}}”. Kies dit onder “Prys van”, of gebruik ’n ander naam.',
+    budgetPreview: 'Begroting {{amount}}',
+    saveAndNext: 'Stoor en gaan aan',
     saveAndAdd: 'Stoor en voeg nog by',
     saved: '{{name}} gestoor',
     delete: 'Skrap koste',

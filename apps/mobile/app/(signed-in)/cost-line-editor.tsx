@@ -1,0 +1,1 @@
+export { CostLineEditorScreen as default } from '@/features/budget/cost-line-editor-screen';

@@ -1,0 +1,27 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { limits } from '@/api/generated/limits';
+import { NumberField } from '@/components/forms/number-field';
+import type { CostLineField } from '@/domain/cost-line';
+import type { CostLineValues } from './cost-line-schema';
+
+interface CostAmountFieldProps {
+  name: CostLineField;
+  unit?: string;
+  isLast?: boolean;
+}
+
+export function CostAmountField({ name, unit, isLast }: CostAmountFieldProps) {
+  const { t } = useTranslation();
+  const { control } = useFormContext<CostLineValues>();
+  return (
+    <NumberField
+      control={control}
+      name={name}
+      label={t(`budget.line.fields.${name}`)}
+      unit={unit}
+      limits={limits.CostLine[name]}
+      {...(isLast && { returnKeyType: 'done' })}
+    />
+  );
+}

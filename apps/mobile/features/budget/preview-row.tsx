@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '@/components/amount';
+import { spacing } from '@/theme/tokens';
+
+/** The live figures above a form's Save button. */
+export function PreviewRow({ caption, value }: { caption: string; value: string }) {
+  return (
+    <View style={styles.row}>
+      <Amount variant="bodySmall" color="onSurfaceVariant">
+        {caption}
+      </Amount>
+      <Amount align="right">{value}</Amount>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+});

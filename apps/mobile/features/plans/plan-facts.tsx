@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { SectionHeader } from '@/components/section-header';
+import type { PlanSummary } from '@/domain/plan-summary';
+import { useScreenSelector } from '@/features/records/use-screen-selector';
+import { getSiloName, selectSilos } from '@/features/silos/silo-reference';
+import { joinDetails } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
+import { selectSeasonById } from '@/store/selectors/seasons';
+
+export function openPlanEditor(planId: string): void {
+  router.push(`/plan-editor?planId=${planId}`);
+}
+
+/** Renders nothing unless the plan has unsold tonnes without a price. */
+export function MissingPriceNotice({ summary: { plan, projection } }: { summary: PlanSummary }) {
+  const { t } = useTranslation();
+  const { formatRand, formatTonnes } = useFormatter();
+  if (projection.revenue) return null;
+  const tonnes = formatTonnes(projection.unsoldTonnes);
+  const message = projection.marketedTonnes.gt(0)
+    ? t('plans.detail.needsPriceWithContracts', { tonnes, revenue: formatRand(projection.contractedRevenue) })
+    : t('plans.detail.needsPrice', { tonnes });
+  return <Notice tone="warning" message={message} onPress={() => openPlanEditor(plan.id)} />;
+}
+
+/** The inputs behind the plan's revenue, with the origin of its price. */
+export function PlanFacts({ summary: { plan, projection } }: { summary: PlanSummary }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const season = useScreenSelector((state) => selectSeasonById(state, plan.seasonId));
+  const siloName = getSiloName(plan, useScreenSelector(selectSilos));
+
+  function describePriceSource(): string {
+    if (plan.planPrice == null) return t('plans.detail.noPrice');
+    if (plan.planPriceSource === 'manual') return t('plans.detail.manualPrice');
+    if (!plan.planPriceContractMonth) return t('plans.detail.marketPrice');
+    return t('plans.detail.marketMonthPrice', { month: formatter.formatMonth(plan.planPriceContractMonth) });
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('plans.detail.title', { season: season?.label ?? '' })}
+        action={{ label: t('common.edit'), onPress: () => openPlanEditor(plan.id) }}
+      />
+      <RowCard>
+        <ListRow
+          title={t('terms.figures.planPrice')}
+          subtitle={joinDetails(
+            describePriceSource(),
+            plan.planPriceSetAt && formatter.formatDate(plan.planPriceSetAt),
+          )}
+          value={formatter.formatRandPerTonne(plan.planPrice)}
+        />
+        <ListRow
+          title={t('terms.figures.expectedHarvest')}
+          subtitle={joinDetails(formatter.formatYield(plan.yieldExpected), siloName)}
+          value={formatter.formatTonnes(projection.productionTonnes)}
+        />
+        <ListRow
+          title={t('terms.figures.revenue')}
+          subtitle={joinDetails(
+            projection.marketedTonnes.gt(0) &&
+              t('plans.detail.underContract', { tonnes: formatter.formatTonnes(projection.marketedTonnes) }),
+            projection.isOverMarketed && t('terms.figures.overMarketed'),
+          )}
+          subtitleColor={projection.isOverMarketed ? 'error' : undefined}
+          value={formatter.formatRand(projection.revenue)}
+        />
+        <ListRow
+          title={t('terms.figures.breakEvenPrice')}
+          value={formatter.formatRandPerTonne(projection.breakEvenPrice)}
+        />
+      </RowCard>
+    </>
+  );
+}
