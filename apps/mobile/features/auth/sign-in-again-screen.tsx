@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import X from 'lucide-react-native/icons/x';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { goBack } from '@/components/page/go-back';

@@ -39,7 +39,6 @@ export function FirstSyncScreen() {
     );
   }
 
-  // The error stays during a retry, so that automatic retries do not move the buttons.
   return (
     <WelcomePage title={t('sync.firstSync.title')} message={t('sync.firstSync.message')}>
       {errorCode && (

@@ -46,7 +46,7 @@ export const sync = {
     title: 'Changed on another phone',
     message: 'A later change from another phone replaced yours. Choose which one to keep.',
     local: 'Mine',
-    remote: 'Theirs, in use now',
+    remote: 'Theirs (in use)',
     identical: 'Both versions are now the same.',
     restore: 'Restore mine',
     dismiss: 'Keep theirs',
@@ -55,9 +55,11 @@ export const sync = {
   duplicate: {
     title: 'Possibly entered twice',
     message: 'These all count in your totals. Tap one to correct or delete it.',
-    contract: '{{count}} contracts have the reference {{reference}}',
+    contract: '{{count}} contracts have this reference',
+    added: 'Added {{time}}',
     rainfall: '{{total}} on one day is more than the limit of {{limit}}',
   },
+  settingsName: 'Language and active season',
   fields: {
     activeSeasonId: 'Active season',
     amount: 'Amount',

@@ -1,0 +1,1 @@
+export { ChangePasswordSheet as default } from '@/features/account/change-password-sheet';

@@ -1,0 +1,1 @@
+export { RecoveryCodeSheet as default } from '@/features/account/recovery-code-sheet';
