@@ -35,7 +35,14 @@ export function SectionHeader({ title, caption, action, trailing }: SectionHeade
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 32, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: {
+    minHeight: 32,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: spacing.sm,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   action: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 7, borderRadius: radius.full },
 });

@@ -46,7 +46,7 @@ const Anchor = forwardRef<View, PressableProps>(function Anchor({ onPress, onLay
         const { layout } = event.nativeEvent;
         onLayout?.({ ...event, nativeEvent: { layout: { ...layout, width: Math.max(layout.width, MIN_MENU_WIDTH) } } });
       }}
-      style={({ pressed }) => pressed && styles.pressed}
+      style={({ pressed }) => [styles.anchor, pressed && styles.pressed]}
     >
       {anchor}
     </Pressable>
@@ -153,6 +153,8 @@ export function MultiSelectDropdown({
 }
 
 const styles = StyleSheet.create({
+  // Paper's Menu focuses its anchor on mount, which would draw a focus ring around an untouched control.
+  anchor: { outlineStyle: 'solid', outlineWidth: 0 },
   pressed: { opacity: 0.7 },
   menu: { paddingVertical: spacing.sm, borderRadius: radius.input },
 });

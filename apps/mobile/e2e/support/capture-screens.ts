@@ -74,7 +74,10 @@ export function captureScreens(states: ScreenState[]): void {
           for (const colorScheme of COLOR_SCHEMES) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(LAYOUT_DELAY_MS);
-            await page.screenshot({ path: `screenshots/${name}/${language}-${width}-${colorScheme}.png` });
+            await page.screenshot({
+              path: `screenshots/${name}/${language}-${width}-${colorScheme}.png`,
+              animations: 'disabled',
+            });
             if (index === 0 && language === 'en') expect.soft(await findSeriousViolations(page)).toEqual([]);
           }
           expect.soft(await findTruncatedAmounts(page)).toEqual([]);
