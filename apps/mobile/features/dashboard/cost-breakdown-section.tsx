@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/amount';
 import { Card } from '@/components/card';
-import { ListRow } from '@/components/list-row';
 import { SectionHeader } from '@/components/section-header';
 import { LegendDot, StackedBar } from '@/components/stacked-bar';
 import { Text } from '@/components/text';
@@ -11,6 +10,7 @@ import { getCostLineName } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { costCategoryColors } from '@/theme/subject-colors';
 import { useAppTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 import { useCollapsedList } from './use-collapsed-list';
 
 const COLLAPSED_ROW_COUNT = 7;
@@ -40,22 +40,18 @@ export function CostBreakdownSection({ items }: { items: CostBreakdownItem[] }) 
           segments={segments}
         />
         {visibleItems.map(({ key, name, color, amount, percentText }) => (
-          <ListRow
-            key={key}
-            isFlush
-            leading={<LegendDot color={color} />}
-            title={name}
-            value={formatRand(amount)}
-            valueVariant="label"
-            trailing={
-              <View style={styles.percent}>
-                <Amount variant="caption" color="onSurfaceVariant" align="right">
-                  {percentText}
-                </Amount>
-              </View>
-            }
-            testID="cost-breakdown-row"
-          />
+          <View key={key} accessible style={styles.row} testID="cost-breakdown-row">
+            <LegendDot color={color} />
+            <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <Amount variant="label" align="right">
+              {formatRand(amount)}
+            </Amount>
+            <Text variant="caption" color="onSurfaceVariant" align="right" style={styles.percent}>
+              {percentText}
+            </Text>
+          </View>
         ))}
         {items.every(({ category }) => category === 'combined') && (
           <Text variant="bodySmall" color="onSurfaceVariant">
@@ -68,5 +64,7 @@ export function CostBreakdownSection({ items }: { items: CostBreakdownItem[] }) 
 }
 
 const styles = StyleSheet.create({
-  percent: { minWidth: 28 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1, minWidth: '30%' },
+  percent: { minWidth: 28, flexShrink: 0 },
 });

@@ -21,10 +21,15 @@ export const dashboard: Translations['dashboard'] = {
     overMarketedMessage: '{{marketed}} verkoop, maar jy verwag {{expected}}',
     morePlans_one: 'en nog {{count}} plan',
     morePlans_other: 'en nog {{count}} planne',
-    unlinkedTitle: '{{tonnes}} wat verkoop is, tel in geen plan nie',
+    unlinkedTitle: '{{tonnes}} verkoop, maar in geen plan nie',
     unlinkedMessage: 'Koppel dié kontrakte sodat hulle by jou wins tel',
   },
-  outlook: { title: 'Swak jaar, goeie jaar', whatIfDescription: 'Toets ander opbrengste, pryse en koste' },
+  outlook: {
+    title: 'Swak jaar, goeie jaar',
+    pessimistic: 'Pessimistiese wins',
+    optimistic: 'Optimistiese wins',
+    whatIfDescription: 'Toets ander opbrengste, pryse en koste',
+  },
   costs: {
     title: 'Waarheen die geld gaan',
     combined: 'Nie per item nie',

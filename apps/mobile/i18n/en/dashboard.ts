@@ -22,7 +22,12 @@ export const dashboard = {
     unlinkedTitle: '{{tonnes}} sold is in no plan',
     unlinkedMessage: 'Link those contracts to count them in your profit',
   },
-  outlook: { title: 'Poor year, good year', whatIfDescription: 'Try other yields, prices and costs' },
+  outlook: {
+    title: 'Poor year, good year',
+    pessimistic: 'Pessimistic profit',
+    optimistic: 'Optimistic profit',
+    whatIfDescription: 'Try other yields, prices and costs',
+  },
   costs: {
     title: 'Where the money goes',
     combined: 'Not itemised',
