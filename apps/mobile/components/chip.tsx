@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useAppTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { Text } from './text';
@@ -87,15 +87,21 @@ export function ChipGroup<Value extends string>({
   onChange,
   isScrollable,
 }: ChipGroupProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  // A chip widens for its check mark, so each selection fires a layout event.
+  function centreChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const centreX = spacing.screenPadding + layout.x + layout.width / 2;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centreX - windowWidth / 2) });
+  }
+
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !isScrollable && styles.wrapping]}>
       {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.value} onLayout={(event) => option.value === value && centreChip(event)}>
+          <Chip label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        </View>
       ))}
     </View>
   );

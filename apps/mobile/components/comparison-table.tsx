@@ -1,5 +1,7 @@
+import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Formatter } from '@/domain/formatter';
 import { useAppTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { Amount } from './amount';
@@ -9,13 +11,35 @@ export interface ComparisonRow {
   label: string;
   currentValue: string;
   newValue: string;
+  isCurrentLoss?: boolean;
+  isNewLoss?: boolean;
+}
+
+/** A row of two profits, in which a loss is coloured. */
+export function buildProfitRow(
+  label: string,
+  currentProfit: Big | null,
+  newProfit: Big | null,
+  { formatRand }: Formatter,
+): ComparisonRow {
+  return {
+    label,
+    currentValue: formatRand(currentProfit),
+    newValue: formatRand(newProfit),
+    isCurrentLoss: currentProfit?.lt(0),
+    isNewLoss: newProfit?.lt(0),
+  };
 }
 
 /** Shows figures before and after a change that awaits confirmation. */
 export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const header = { label: '', currentValue: t('common.comparison.current'), newValue: t('common.comparison.new') };
+  const header: ComparisonRow = {
+    label: '',
+    currentValue: t('common.comparison.current'),
+    newValue: t('common.comparison.new'),
+  };
   return (
     <View testID="comparison-table">
       {[header, ...rows].map((row, index) => (
@@ -28,12 +52,14 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
             {row.label}
           </Text>
           <View style={styles.cell}>
-            <Amount variant="label" align="right">
+            <Amount variant="label" align="right" color={row.isCurrentLoss ? 'error' : 'onSurface'}>
               {row.currentValue}
             </Amount>
           </View>
-          <View style={[styles.cell, { backgroundColor: colors.primaryContainer }]}>
-            <Amount variant="label" align="right" color="onPrimaryContainer">
+          <View
+            style={[styles.cell, { backgroundColor: row.isNewLoss ? colors.errorContainer : colors.primaryContainer }]}
+          >
+            <Amount variant="label" align="right" color={row.isNewLoss ? 'onErrorContainer' : 'onPrimaryContainer'}>
               {row.newValue}
             </Amount>
           </View>
