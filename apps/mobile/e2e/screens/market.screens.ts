@@ -14,18 +14,18 @@ const recordsWithDeductions = {
 };
 const pocketPricePath = '/pocket-price?commodity=maize-white&contractMonth=2027-07';
 
-function buildQuote(commodity: Quote['commodity'], contractMonth: string, price: number, ageMinutes = 2): Quote {
+function buildRecentQuote(commodity: Quote['commodity'], contractMonth: string, price: number, ageMinutes = 2): Quote {
   return { commodity, contractMonth, price, sourceTimestamp: new Date(Date.now() - ageMinutes * 60_000).toISOString() };
 }
 
 const setUp = (page: Page) =>
   serveQuotes(page, [
-    buildQuote('maize-white', '2027-03', 3915),
-    buildQuote('maize-white', '2027-07', 3840),
-    buildQuote('soybeans', '2027-03', 7710),
-    buildQuote('soybeans', '2027-05', 7545, 50),
-    buildQuote('sunflower', '2027-05', 10420, 50),
-    buildQuote('wheat', '2027-12', 6100),
+    buildRecentQuote('maize-white', '2027-03', 3915),
+    buildRecentQuote('maize-white', '2027-07', 3840),
+    buildRecentQuote('soybeans', '2027-03', 7710),
+    buildRecentQuote('soybeans', '2027-05', 7545, 50),
+    buildRecentQuote('sunflower', '2027-05', 10420, 50),
+    buildRecentQuote('wheat', '2027-12', 6100),
   ]);
 const abortQuotes = (page: Page) => page.route(QUOTES_URL, (route) => route.abort());
 

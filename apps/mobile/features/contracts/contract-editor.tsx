@@ -68,11 +68,12 @@ export function ContractEditor({ contract, proposedSeason }: ContractEditorProps
   }
 
   function deleteContract() {
+    const { reference = '', tonnes } = contract;
     void confirmDelete({
       recordType: 'contract',
       id: contractId,
-      title: t('contracts.editor.deleteTitle', { reference: contract.reference }),
-      message: t('contracts.editor.deleteMessage', { tonnes: formatter.formatTonnes(contract.tonnes) }),
+      title: t('contracts.editor.deleteTitle', { reference }),
+      message: t('contracts.editor.deleteMessage', { tonnes: formatter.formatTonnes(tonnes) }),
       deletedMessage: t('contracts.editor.deleted'),
       onConfirmed: closeEditor,
     });

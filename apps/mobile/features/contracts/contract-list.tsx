@@ -66,13 +66,14 @@ function ContractRow({ contract, isCropShown }: { contract: Contract; isCropShow
   const { t } = useTranslation();
   const { formatTonnes, formatRandPerTonne, formatMonth } = useFormatter();
   const siloName = getSiloName(contract, useAppSelector(selectSilos));
+  const unbreakableMonth = formatMonth(contract.deliveryMonth).replace(' ', '\u00a0');
   const cropName = isCropShown && getCropName(contract, t);
   return (
     <ListRow
       testID="contract-row"
       leading={isCropShown ? <CropTile crop={contract.crop} /> : <IconTile icon={FilePenLine} tone="warning" />}
       title={contract.reference}
-      subtitle={joinDetails(cropName, contract.buyer, siloName, formatMonth(contract.deliveryMonth))}
+      subtitle={joinDetails(cropName, contract.buyer, siloName, unbreakableMonth)}
       value={formatTonnes(contract.tonnes)}
       valueCaption={formatRandPerTonne(contract.lockedPrice)}
       onPress={() => router.navigate({ pathname: '/contract-editor', params: { contractId: contract.id } })}

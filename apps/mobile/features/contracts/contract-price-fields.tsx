@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
 import { NumberField } from '@/components/forms/number-field';
-import { ListRow } from '@/components/list-row';
-import { parseDecimalInput } from '@/domain/decimal-input';
+import { parseValidDecimal } from '@/domain/decimal-input';
 import { sumContracts } from '@/domain/sales';
+import { PreviewRow } from '@/features/budget/preview-row';
 import { PriceCalculatorAction } from '@/features/market/price-calculator-action';
 import { useFormatter } from '@/i18n/use-formatter';
 import type { ContractForm } from './contract-schema';
@@ -45,9 +45,9 @@ export function LockedPriceField({ form: { control, setValue } }: { form: Contra
 export function ContractValueRow({ form: { control } }: { form: ContractForm }) {
   const { t } = useTranslation();
   const { formatRand } = useFormatter();
-  const tonnes = parseDecimalInput(useWatch({ control, name: 'tonnes' }), limits.Contract.tonnes);
-  const price = parseDecimalInput(useWatch({ control, name: 'lockedPrice' }), limits.Contract.lockedPrice);
-  if (tonnes.status !== 'valid' || price.status !== 'valid') return null;
-  const { contractValue } = sumContracts([{ tonnes: tonnes.value, lockedPrice: price.value }]);
-  return <ListRow isFlush title={t('contracts.editor.value')} value={formatRand(contractValue)} valueVariant="title" />;
+  const tonnes = parseValidDecimal(useWatch({ control, name: 'tonnes' }), limits.Contract.tonnes);
+  const lockedPrice = parseValidDecimal(useWatch({ control, name: 'lockedPrice' }), limits.Contract.lockedPrice);
+  if (tonnes === null || lockedPrice === null) return null;
+  const { contractValue } = sumContracts([{ tonnes, lockedPrice }]);
+  return <PreviewRow caption={t('contracts.editor.value')} value={formatRand(contractValue)} />;
 }

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { SelectField } from '@/components/forms/select';
 import { Notice } from '@/components/notice';
-import { parseDecimalInput } from '@/domain/decimal-input';
+import { parseValidDecimal } from '@/domain/decimal-input';
 import { calculateExcessTonnes } from '@/domain/marketing';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { joinDetails } from '@/i18n/labels';
@@ -21,14 +21,13 @@ function useSelectedCropPosition({ control }: ContractForm) {
 /** Chooses whether the contract applies to all plans of its crop, to one, or to none. */
 export function ContractScopeFields({ form }: { form: ContractForm }) {
   const { t } = useTranslation();
-  const { formatTonnes } = useFormatter();
   const { control } = form;
   const scope = useWatch({ control, name: 'scope' });
   const summaries = useSelectedCropPosition(form)?.summaries ?? [];
 
-  const planOptions = summaries.map(({ plan, farm, projection }) => ({
+  const planOptions = summaries.map(({ plan, farm }) => ({
     value: plan.id,
-    label: joinDetails(plan.fieldName, farm.name, formatTonnes(projection.productionTonnes)),
+    label: joinDetails(plan.fieldName, farm.name),
   }));
   const onlyPlanId = planOptions.length === 1 ? planOptions[0]?.value : undefined;
   const scopes = CONTRACT_SCOPES.filter((value) => value !== 'plan' || value === scope || planOptions.length > 0);
@@ -69,14 +68,14 @@ export function ExcessTonnesNotice({ form, contractId }: { form: ContractForm; c
   const { formatTonnes } = useFormatter();
   const [scope, cropPlanId, tonnesText] = useWatch({ control: form.control, name: ['scope', 'cropPlanId', 'tonnes'] });
   const position = useSelectedCropPosition(form);
-  const tonnes = parseDecimalInput(tonnesText, limits.Contract.tonnes);
-  if (tonnes.status !== 'valid' || !position || position.summaries.length === 0) return null;
+  const tonnes = parseValidDecimal(tonnesText, limits.Contract.tonnes);
+  if (tonnes === null || !position || position.summaries.length === 0) return null;
 
   const otherContracts = position.contracts.filter(({ id }) => id !== contractId);
   const linkedSummary = position.summaries.find(({ plan }) => plan.id === cropPlanId);
   if (scope === 'plan' && linkedSummary && position.summaries.length > 1) {
     const planContracts = otherContracts.filter((contract) => contract.cropPlanId === cropPlanId);
-    const planExcess = calculateExcessTonnes(tonnes.value, planContracts, linkedSummary.projection.productionTonnes);
+    const planExcess = calculateExcessTonnes(tonnes, planContracts, linkedSummary.projection.productionTonnes);
     if (planExcess.gt(0)) {
       return (
         <>
@@ -95,7 +94,7 @@ export function ExcessTonnesNotice({ form, contractId }: { form: ContractForm; c
     }
   }
 
-  const cropExcess = calculateExcessTonnes(tonnes.value, otherContracts, position.productionTonnes);
+  const cropExcess = calculateExcessTonnes(tonnes, otherContracts, position.productionTonnes);
   if (cropExcess.eq(0)) return null;
   return (
     <Notice

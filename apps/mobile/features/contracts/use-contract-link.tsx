@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Contract, RecordEdit } from '@/api/records';
-import { ComparisonTable } from '@/components/comparison-table';
+import { buildProfitRow, ComparisonTable } from '@/components/comparison-table';
 import { useConfirmation } from '@/components/overlays/confirmation';
 import { useRecordActions } from '@/features/records/use-record-actions';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -17,7 +17,7 @@ function buildLinkEdits(contract: Contract): RecordEdit[] {
 /** Returns a function that confirms the season's new profit, then applies a contract to all plans of its crop. */
 export function useContractLink() {
   const { t } = useTranslation();
-  const { formatRand } = useFormatter();
+  const formatter = useFormatter();
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const { saveRecordsInBackground } = useRecordActions();
@@ -25,11 +25,8 @@ export function useContractLink() {
   return async function linkContract(contract: Contract, planCount: number): Promise<void> {
     const state = store.getState();
     const newPortfolio = previewPortfolio(selectRecordTables(state), contract.seasonId, buildLinkEdits(contract));
-    const profitRow = {
-      label: t('terms.figures.projectedProfit'),
-      currentValue: formatRand(selectPortfolioBySeason(state, contract.seasonId).profit),
-      newValue: formatRand(newPortfolio.profit),
-    };
+    const { profit } = selectPortfolioBySeason(state, contract.seasonId);
+    const profitRow = buildProfitRow(t('terms.figures.projectedProfit'), profit, newPortfolio.profit, formatter);
     const isConfirmed = await requestConfirmation({
       title: t('contracts.link.title', { reference: contract.reference }),
       message: t('contracts.link.message', { count: planCount }),

@@ -45,13 +45,11 @@ export function CommodityCard({ group, season }: { group: CommodityQuotes; seaso
         <Fragment key={quote.contractMonth}>
           {index > 0 && <Divider bold style={styles.divider} />}
           <ListRow
-            title={joinDetails(
-              formatMonth(quote.contractMonth),
-              quote === harvestQuote && t('market.quotes.harvestMonth'),
-            )}
+            title={formatMonth(quote.contractMonth)}
             subtitle={joinDetails(formatDateTime(quote.sourceTimestamp), quote.isSample && t('market.quotes.sample'))}
             badge={<DelayedBadge quote={quote} />}
             value={formatRandPerTonne(quote.price)}
+            valueCaption={quote === harvestQuote ? t('market.quotes.harvestMonth') : undefined}
             hasChevron
             onPress={() =>
               router.navigate({ pathname: '/pocket-price', params: { commodity, contractMonth: quote.contractMonth } })

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { CropPlan, Quote, RecordEdit } from '@/api/records';
-import { ComparisonTable } from '@/components/comparison-table';
+import { buildProfitRow, ComparisonTable } from '@/components/comparison-table';
 import { useConfirmation } from '@/components/overlays/confirmation';
 import { showToast } from '@/components/overlays/toast';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { getSiloKey } from '@/domain/pocket-price';
 import { calculateProjection } from '@/domain/projection';
 import { useRecordActions } from '@/features/records/use-record-actions';
-import { getSiloName, hasSilo, selectSilos, type SiloReference } from '@/features/silos/silo-reference';
+import { getSiloName, selectSilos, type SiloReference } from '@/features/silos/silo-reference';
 import { getPlanName } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppStore } from '@/store/hooks';
@@ -36,21 +36,22 @@ function buildPlanPriceEdit(plan: CropPlan, { price, quote }: NewPlanPrice): Rec
 /** Returns a function that confirms the old and new price and profit, then saves exactly the price it displayed. */
 export function usePlanPriceReplacement() {
   const { t } = useTranslation();
-  const { formatRand, formatRandPerTonne, formatTonnes } = useFormatter();
+  const formatter = useFormatter();
+  const { formatRandPerTonne, formatTonnes } = formatter;
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const { saveRecordsInBackground } = useRecordActions();
 
   function describeReplacement({ plan, projection }: PlanSummary, { quote, silo }: NewPlanPrice): string {
     const silos = selectSilos(store.getState());
+    const siloName = getSiloName(silo, silos);
+    const planSiloName = getSiloName(plan, silos);
     const sentences = [`${getPlanName(plan, t)}.`];
     if (projection.marketedTonnes.gt(0)) {
       sentences.push(t('market.replace.lockedTonnes', { tonnes: formatTonnes(projection.marketedTonnes) }));
     }
-    if (hasSilo(plan) && getSiloKey(plan) !== getSiloKey(silo)) {
-      sentences.push(
-        t('market.replace.otherSilo', { silo: getSiloName(silo, silos), planSilo: getSiloName(plan, silos) }),
-      );
+    if (siloName && planSiloName && getSiloKey(plan) !== getSiloKey(silo)) {
+      sentences.push(t('market.replace.otherSilo', { silo: siloName, planSilo: planSiloName }));
     }
     if (quote?.isSample) sentences.push(t('market.replace.sample'));
     return sentences.join(' ');
@@ -66,11 +67,7 @@ export function usePlanPriceReplacement() {
         currentValue: formatRandPerTonne(plan.planPrice),
         newValue: formatRandPerTonne(newPrice.price),
       },
-      {
-        label: t('terms.figures.profit'),
-        currentValue: formatRand(projection.profit),
-        newValue: formatRand(newProjection.profit),
-      },
+      buildProfitRow(t('terms.figures.profit'), projection.profit, newProjection.profit, formatter),
     ];
     const hasPlanPrice = plan.planPrice != null;
     const isConfirmed = await requestConfirmation({

@@ -13,7 +13,7 @@ export const market: Translations['market'] = {
     delayed: 'Vertraag',
     sample: 'Voorbeeld',
     sampleNotice: 'Dit is voorbeeldpryse, nie markpryse nie. Moenie daarvolgens verkoop of beplan nie.',
-    harvestMonth: 'Oes',
+    harvestMonth: 'Jou oes',
     showMore_one: 'Wys nog {{count}} maand',
     showMore_other: 'Wys nog {{count}} maande',
     showFewer: 'Wys minder maande',
@@ -70,7 +70,8 @@ export const market: Translations['market'] = {
     atBreakEven: 'Presies op gelykbreek',
     coversCosts: 'Hierdie prys dek die plan se direkte koste.',
     missesCosts: 'Hierdie prys dek nie die plan se direkte koste nie.',
-    requiredUnsoldPrice: 'Met jou kontrakte moet die onverkoopte {{tonnes}} {{price}} haal om direkte koste te dek.',
+    requiredUnsoldPrice:
+      'Met jou kontrakte moet die onverkoopte {{tonnes}} minstens {{price}} haal om direkte koste te dek.',
     coveredByContracts: 'Jou kontrakte dek reeds die direkte koste.',
     noBreakEven: 'Voltooi hierdie plan se begroting om te sien of die prys jou koste dek.',
     beforeHarvest: '{{month}} is vóór hierdie plan se oes in {{harvestMonth}}; dit is dus die vorige oes se prys.',

@@ -53,7 +53,7 @@ export const contracts = {
     buyer: 'Buyer',
     deliveryMonth: 'Delivery month',
     scope: 'Applies to',
-    scopes: { crop: 'All plans of this crop', plan: 'One plan', none: 'No plan' },
+    scopes: { crop: 'All plans', plan: 'One plan', none: 'No plan' },
     cropScopeHint_zero: 'You have no plan for this crop yet. It counts in profit once you add one.',
     cropScopeHint_one: 'Counts in your plan for this crop, and in any you add later.',
     cropScopeHint_other: 'Shared between your {{count}} plans for this crop, by their unsold tonnes.',

@@ -11,7 +11,7 @@ export const market = {
     delayed: 'Delayed',
     sample: 'Sample',
     sampleNotice: 'These are sample prices, not market prices. Do not sell or plan on them.',
-    harvestMonth: 'Harvest',
+    harvestMonth: 'Your harvest',
     showMore_one: 'Show {{count}} more month',
     showMore_other: 'Show {{count}} more months',
     showFewer: 'Show fewer months',
