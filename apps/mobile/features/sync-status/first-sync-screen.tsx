@@ -5,6 +5,7 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useSignOut } from '@/features/account/use-sign-out';
+import { describeErrorCode } from '@/features/auth/describe-request-error';
 import { SignInForm } from '@/features/auth/sign-in-form';
 import { WelcomePage } from '@/features/auth/welcome-page';
 import { useSession } from '@/features/session/session-context';
@@ -42,7 +43,7 @@ export function FirstSyncScreen() {
   return (
     <WelcomePage title={t('sync.firstSync.title')} message={t('sync.firstSync.message')}>
       {errorCode && (
-        <Notice tone="error" title={t('sync.firstSync.failedTitle')} message={t(`auth.errors.${errorCode}`)} />
+        <Notice tone="error" title={t('sync.firstSync.failedTitle')} message={describeErrorCode(errorCode, t)} />
       )}
       {errorCode && !isSyncing ? <Button label={t('common.retry')} onPress={syncNow} /> : <DownloadProgress />}
       {signOutButton}

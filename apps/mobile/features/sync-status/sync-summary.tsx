@@ -9,6 +9,7 @@ import { IconTile } from '@/components/icon-tile';
 import { MetricTiles } from '@/components/metric-tiles';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
+import { describeErrorCode } from '@/features/auth/describe-request-error';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useSession } from '@/features/session/session-context';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -56,7 +57,7 @@ export function SyncSummary() {
           },
         ]}
       />
-      {errorCode && !isSignInRequired && <Notice tone="info" message={t(`auth.errors.${errorCode}`)} />}
+      {errorCode && !isSignInRequired && <Notice tone="info" message={describeErrorCode(errorCode, t)} />}
       {isSignInRequired ? (
         <Button icon={LogIn} label={t('auth.signInAgain.title')} onPress={() => router.navigate('/sign-in-again')} />
       ) : (
