@@ -38,7 +38,7 @@ export function FarmCard({ overview }: { overview: FarmOverview }) {
         metrics={[
           { label: t('farms.list.planned'), value: formatHectares(overview.plannedHectares), tone: 'primary' },
           { label: t('farms.list.unplanned'), value: formatHectares(overview.unplannedHectares), tone: 'warning' },
-          { label: t('farms.list.seasonRain'), value: formatMillimetres(overview.seasonRainfallMm), tone: 'info' },
+          { label: t('terms.recordTypes.rainfall'), value: formatMillimetres(overview.seasonRainfallMm), tone: 'info' },
         ]}
       />
       {overPlannedFieldCount > 0 && (

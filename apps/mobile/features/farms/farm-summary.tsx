@@ -52,10 +52,10 @@ function AreaCard({ overview: { totalHectares, plannedHectares, unplannedHectare
   const { t } = useTranslation();
   const { formatHectares } = useFormatter();
   const coveredPercent = calculatePercent(totalHectares.minus(unplannedHectares), totalHectares);
-  const progressText = joinDetails(
+  const progressTexts = [
     season && t('farms.detail.planned', { hectares: formatHectares(plannedHectares), season: season.label }),
     unplannedHectares.gt(0) && t('farms.detail.unplanned', { hectares: formatHectares(unplannedHectares) }),
-  );
+  ].filter((text) => typeof text === 'string');
   return (
     <GradientCard gradient="profit" testID="farm-area">
       <Text variant="label" color="onGradient">
@@ -64,22 +64,31 @@ function AreaCard({ overview: { totalHectares, plannedHectares, unplannedHectare
       <Amount variant="display" color="onGradient">
         {formatHectares(totalHectares)}
       </Amount>
-      <View style={styles.progress}>
-        <Text variant="label" color="onGradient">
-          {progressText}
-        </Text>
-        <MarketedBar
-          label={progressText}
-          percent={coveredPercent?.toNumber() ?? 0}
-          color="gradientAccent"
-          trackColor="gradientTrack"
-        />
+      <View style={styles.progressTexts}>
+        {progressTexts.map((text) => (
+          <Text key={text} variant="label" color="onGradient">
+            {text}
+          </Text>
+        ))}
       </View>
+      <MarketedBar
+        label={joinDetails(...progressTexts)}
+        percent={coveredPercent?.toNumber() ?? 0}
+        color="gradientAccent"
+        trackColor="gradientTrack"
+      />
     </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
   notes: { gap: spacing.xs },
-  progress: { gap: 2, marginTop: spacing.sm },
+  progressTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: 2,
+    marginTop: spacing.sm,
+  },
 });

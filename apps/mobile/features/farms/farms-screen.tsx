@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Tractor from 'lucide-react-native/icons/tractor';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -16,7 +16,6 @@ import { sumBy } from '@/domain/decimal';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { SeasonChip } from '@/features/seasons/season-chip';
 import { useSession } from '@/features/session/session-context';
-import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { FarmCard } from './farm-card';
 import { selectFarmOverviews } from './selectors';
@@ -33,9 +32,7 @@ export function FarmsScreen() {
     <Page
       isRoot
       title={t('common.tabs.farms')}
-      subtitle={
-        hasFarms && joinDetails(t('farms.farmCount', { count: overviews.length }), formatHectares(totalHectares))
-      }
+      subtitle={hasFarms && t('farms.list.total', { hectares: formatHectares(totalHectares) })}
       actions={
         <>
           <SeasonChip />
@@ -79,9 +76,9 @@ function SharedRecordLinks() {
         />
         <ListRow
           hasChevron
-          leading={<IconTile icon={ReceiptText} tone="warning" />}
+          leading={<IconTile icon={Warehouse} tone="warning" />}
           title={t('overheads.title')}
-          subtitle={t('farms.list.overheadsDescription')}
+          subtitle={t('dashboard.links.overheadsDescription')}
           onPress={() => router.navigate('/overheads')}
         />
       </RowCard>

@@ -17,7 +17,7 @@ import { Notice } from '@/components/notice';
 import { MissingRecordSheet } from '@/components/page/missing-record';
 import { Sheet } from '@/components/page/sheet';
 import { proposeNextFieldName } from '@/domain/land-use';
-import { normaliseLabel } from '@/domain/text';
+import { findByName } from '@/domain/text';
 import { useNewRecordId } from '@/features/records/use-new-record-id';
 import { useRecordActions } from '@/features/records/use-record-actions';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
@@ -77,8 +77,8 @@ function FieldForm({ farm, field, previousField, onAddAnother }: FieldFormProps)
     },
   });
 
-  const typedName = normaliseLabel(useWatch({ control, name: 'name' }));
-  const isDuplicateName = farmFields.some(({ id, name }) => id !== fieldId && normaliseLabel(name) === typedName);
+  const otherFields = farmFields.filter(({ id }) => id !== fieldId);
+  const isDuplicateName = findByName(otherFields, useWatch({ control, name: 'name' })) !== undefined;
 
   function saveField({ keepsOpen }: { keepsOpen: boolean }) {
     keepsOpenRef.current = keepsOpen;

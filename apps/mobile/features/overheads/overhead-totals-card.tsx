@@ -20,7 +20,7 @@ export function OverheadTotalsCard({ portfolio }: { portfolio: Portfolio }) {
   return (
     <GradientCard gradient={profitAfterOverheads?.lt(0) ? 'loss' : 'profit'}>
       <Text variant="label" color="onGradient">
-        {t('overheads.profitAfter')}
+        {t('dashboard.profitAfterOverheads')}
       </Text>
       <Amount variant="display" color="onGradient" testID="overheads-net-profit">
         {formatRand(profitAfterOverheads)}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { RowCardSegment } from '@/components/card';
@@ -24,7 +24,7 @@ export function OverheadsScreen() {
   const { t } = useTranslation();
   const season = useScreenSelector(selectActiveSeason);
   return (
-    <Page title={t('overheads.title')} subtitle={joinDetails(t('overheads.allFarms'), season?.label)}>
+    <Page title={t('overheads.title')} subtitle={joinDetails(t('dashboard.allFarms'), season?.label)}>
       {season ? (
         <SeasonOverheads seasonId={season.id} />
       ) : (
@@ -57,7 +57,7 @@ function SeasonOverheads({ seasonId }: { seasonId: string }) {
     return (
       <PageScrollView onRefresh={syncNow}>
         <EmptyState
-          icon={ReceiptText}
+          icon={Warehouse}
           tone="warning"
           title={t('overheads.emptyTitle')}
           message={t('overheads.emptyMessage')}

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Season } from '@/api/records';
 import { RowCard } from '@/components/card';
-import { IconButton } from '@/components/icon-button';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { MetricTiles } from '@/components/metric-tiles';
@@ -38,27 +37,24 @@ export function SeasonCard({
   const activationText = isActive ? t('seasons.active') : t('seasons.activate');
   return (
     <RowCard testID="season-card">
-      <View style={styles.summary}>
+      <View>
         <ListRow
-          isFlush
           leading={isActive ? <IconTile icon={CalendarCheck} /> : <IconTile icon={CalendarRange} tone="neutral" />}
           title={label}
           subtitle={t('seasons.dateRange', { startDate: formatDate(startDate), endDate: formatDate(endDate) })}
-          trailing={
-            <IconButton
-              icon={Pencil}
-              label={t('seasons.edit', { label })}
-              onPress={() => router.navigate({ pathname: '/season-editor', params: { seasonId: id } })}
-            />
-          }
+          aria-label={t('seasons.edit', { label })}
+          trailing={<Pencil size={18} color={colors.onSurfaceVariant} />}
+          onPress={() => router.navigate({ pathname: '/season-editor', params: { seasonId: id } })}
         />
-        <MetricTiles
-          metrics={[
-            { label: t('seasons.cropPlans'), value: formatDecimal(plans.length), tone: 'primary' },
-            { label: t('farms.list.planned'), value: formatHectares(plannedHectares), tone: 'info' },
-            { label: t('seasons.contracts'), value: formatDecimal(contractCount), tone: 'warning' },
-          ]}
-        />
+        <View style={styles.metrics}>
+          <MetricTiles
+            metrics={[
+              { label: t('common.tabs.plans'), value: formatDecimal(plans.length), tone: 'primary' },
+              { label: t('farms.list.planned'), value: formatHectares(plannedHectares), tone: 'info' },
+              { label: t('seasons.contracts'), value: formatDecimal(contractCount), tone: 'warning' },
+            ]}
+          />
+        </View>
       </View>
       <ListRow
         role="radio"
@@ -78,5 +74,5 @@ export function SeasonCard({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  metrics: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -9,10 +9,12 @@ import { selectActiveSeason, selectSeasons } from '@/store/selectors/seasons';
 
 /** Fits "2026/27" at 320 dp, and leaves room for a page title and an icon button. */
 const MAX_WINDOW_WIDTH_RATIO = 0.33;
+/** The width of "2026/27" at the default text size. Only this part of the chip grows with larger text. */
+const TYPICAL_LABEL_WIDTH = 54;
 
 export function SeasonChip() {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { saveRecordsInBackground, buildSettingsEdit } = useRecordActions();
   const seasons = useScreenSelector(selectSeasons);
   const activeSeason = useScreenSelector(selectActiveSeason);
@@ -20,7 +22,7 @@ export function SeasonChip() {
   return (
     <SelectChip
       label={t('terms.recordTypes.season')}
-      maxWidth={width * MAX_WINDOW_WIDTH_RATIO}
+      maxWidth={width * MAX_WINDOW_WIDTH_RATIO + TYPICAL_LABEL_WIDTH * (fontScale - 1)}
       options={seasons.map(({ id, label }) => ({ value: id, label }))}
       value={activeSeason.id}
       onChange={(activeSeasonId) => saveRecordsInBackground([buildSettingsEdit({ activeSeasonId })])}

@@ -1,8 +1,6 @@
 import type { Translations } from '../translations';
 
 export const farms: Translations['farms'] = {
-  farmCount_one: '{{count}} plaas',
-  farmCount_other: '{{count}} plase',
   fieldCount_one: '{{count}} land',
   fieldCount_other: '{{count}} lande',
   setup: {
@@ -18,12 +16,11 @@ export const farms: Translations['farms'] = {
     emptyMessage: '’n Plaas hou jou lande, hul gewasse en die reën wat jy meet bymekaar.',
     planned: 'Beplan',
     unplanned: 'Onbeplan',
-    seasonRain: 'Seisoen se reën',
+    total: 'Totaal {{hectares}}',
     overPlanned_one: 'Op {{count}} land is meer hektaar beplan as wat daar is',
     overPlanned_other: 'Op {{count}} lande is meer hektaar beplan as wat daar is',
     allFarms: 'Vir al jou plase',
     seasonsDescription: 'Voeg ’n seisoen by of kies die aktiewe een',
-    overheadsDescription: 'Huur, salarisse en paaiemente',
   },
   editor: {
     newTitle: 'Nuwe plaas',

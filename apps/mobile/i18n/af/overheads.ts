@@ -2,10 +2,8 @@ import type { Translations } from '../translations';
 
 export const overheads: Translations['overheads'] = {
   title: 'Oorhoofse koste',
-  allFarms: 'Alle plase',
   add: 'Voeg oorhoofse koste by',
   total: 'Totale oorhoofse koste',
-  profitAfter: 'Wins ná oorhoofse koste',
   noCompletePlan: 'Wys sodra ’n gewasplan ’n begroting en ’n prys het',
   excludedPlans_one: 'Sonder {{count}} onvolledige plan',
   excludedPlans_other: 'Sonder {{count}} onvolledige planne',

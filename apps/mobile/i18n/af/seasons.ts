@@ -8,7 +8,6 @@ export const seasons: Translations['seasons'] = {
   emptyTitle: 'Nog geen seisoene nie',
   emptyMessage: '’n Seisoen hou een jaar se gewasplanne, kontrakte en reënval bymekaar.',
   dateRange: '{{startDate}} – {{endDate}}',
-  cropPlans: 'Planne',
   contracts: 'Kontrakte',
   active: 'Aktiewe seisoen',
   activate: 'Maak aktief',

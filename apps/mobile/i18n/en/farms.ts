@@ -1,6 +1,4 @@
 export const farms = {
-  farmCount_one: '{{count}} farm',
-  farmCount_other: '{{count}} farms',
   fieldCount_one: '{{count}} field',
   fieldCount_other: '{{count}} fields',
   setup: {
@@ -16,12 +14,11 @@ export const farms = {
     emptyMessage: 'A farm holds your fields, their crops and the rain you measure.',
     planned: 'Planned',
     unplanned: 'Unplanned',
-    seasonRain: 'Season rain',
+    total: 'Total {{hectares}}',
     overPlanned_one: '{{count}} field has more hectares planned than it holds',
     overPlanned_other: '{{count}} fields have more hectares planned than they hold',
     allFarms: 'For all your farms',
     seasonsDescription: 'Add a season or choose the active one',
-    overheadsDescription: 'Rent, salaries and instalments',
   },
   editor: {
     newTitle: 'New farm',

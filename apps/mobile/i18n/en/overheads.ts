@@ -1,9 +1,7 @@
 export const overheads = {
   title: 'Overheads',
-  allFarms: 'All farms',
   add: 'Add overhead',
   total: 'Total overheads',
-  profitAfter: 'Profit after overheads',
   noCompletePlan: 'Shows once a crop plan has a budget and a price',
   excludedPlans_one: 'Excludes {{count}} incomplete plan',
   excludedPlans_other: 'Excludes {{count}} incomplete plans',

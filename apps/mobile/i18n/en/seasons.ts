@@ -6,7 +6,6 @@ export const seasons = {
   emptyTitle: 'No seasons yet',
   emptyMessage: 'A season gathers one year’s crop plans, contracts and rainfall.',
   dateRange: '{{startDate}} – {{endDate}}',
-  cropPlans: 'Crop plans',
   contracts: 'Contracts',
   active: 'Active season',
   activate: 'Make active',
