@@ -1,5 +1,5 @@
 import { createConnection } from 'mysql2/promise';
-import { createKnex } from '../src/database/knex.js';
+import { createKnex, getConnectionOptions } from '../src/database/knex.js';
 import { migrateDatabase } from '../src/database/migration-source.js';
 
 /** Creates the database of `databaseUrl` if it is missing, and migrates it. `hint` ends the connection error. */
@@ -8,7 +8,8 @@ export async function prepareDatabase(databaseUrl: string, hint: string): Promis
   const databaseName = decodeURIComponent(serverUrl.pathname.slice(1));
   serverUrl.pathname = '';
 
-  const connection = await createConnection(serverUrl.href).catch((error: NodeJS.ErrnoException) => {
+  const serverOptions = getConnectionOptions(serverUrl.href);
+  const connection = await createConnection(serverOptions).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot connect to MySQL at ${serverUrl.host} (${error.code}). ${hint}`);
   });
   const knex = createKnex(databaseUrl);

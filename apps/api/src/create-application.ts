@@ -7,6 +7,9 @@ import { AppModule, type AppOptions } from './app.module.js';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
+/** Above the 60 s idle timeout of common proxies, so the API never closes a connection that one is about to reuse. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
 /** Builds the HTTP application. Middleware already on `httpAdapter` runs before the application's own. */
 export async function createApplication(
   options: AppOptions,
@@ -21,5 +24,6 @@ export async function createApplication(
   app.set('trust proxy', options.environment.TRUSTED_PROXY_COUNT);
   app.use(helmet(), compression());
   app.useBodyParser('json', { limit: MAX_BODY_BYTES });
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   return app;
 }

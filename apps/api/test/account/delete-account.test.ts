@@ -13,6 +13,7 @@ const UNOWNED_TABLE_NAMES = [
   'quotes',
   'silos',
   'silo_basis',
+  'market_state',
 ];
 
 async function countOwnedRows(knex: Knex, userId: string): Promise<{ tableName: string; rowCount: number }[]> {
