@@ -10,13 +10,14 @@ import type { PlanSummary } from '@/domain/plan-summary';
 import { describeMissingInput, getCropName, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppSelector } from '@/store/hooks';
-import { selectFarms } from '@/store/selectors/farms';
+import { selectFields } from '@/store/selectors/farms';
 
 export const PlanCard = memo(function PlanCard({ summary: { plan, farm, projection } }: { summary: PlanSummary }) {
   const { t } = useTranslation();
   const { formatRand, formatTonnes, formatHectares, formatPercent } = useFormatter();
-  // Field names repeat between farms.
-  const hasSeveralFarms = useAppSelector((state) => selectFarms(state).length > 1);
+  const isFieldNameAmbiguous = useAppSelector((state) =>
+    selectFields(state).some(({ farmId, name }) => name === plan.fieldName && farmId !== farm.id),
+  );
   const [missingInput] = projection.missingInputs;
   const profitTone = projection.profit?.lt(0) ? 'error' : 'primary';
 
@@ -40,7 +41,7 @@ export const PlanCard = memo(function PlanCard({ summary: { plan, farm, projecti
         isFlush
         leading={<CropTile crop={plan.crop} />}
         title={getCropName(plan, t)}
-        subtitle={joinDetails(hasSeveralFarms && farm.name, plan.fieldName, formatHectares(plan.hectares))}
+        subtitle={joinDetails(plan.fieldName, formatHectares(plan.hectares), isFieldNameAmbiguous && farm.name)}
         value={formatRand(projection.profit)}
         valueColor={missingInput ? 'onSurfaceVariant' : profitTone}
       />

@@ -10,6 +10,7 @@ import { getSiloName, selectSilos } from '@/features/silos/silo-reference';
 import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { selectSeasonById } from '@/store/selectors/seasons';
+import { PlanPriceRow } from './plan-price-row';
 
 export function openPlanEditor(planId: string): void {
   router.push(`/plan-editor?planId=${planId}`);
@@ -34,13 +35,6 @@ export function PlanFacts({ summary: { plan, projection } }: { summary: PlanSumm
   const season = useScreenSelector((state) => selectSeasonById(state, plan.seasonId));
   const siloName = getSiloName(plan, useScreenSelector(selectSilos));
 
-  function describePriceSource(): string {
-    if (plan.planPrice == null) return t('plans.detail.noPrice');
-    if (plan.planPriceSource === 'manual') return t('plans.detail.manualPrice');
-    if (!plan.planPriceContractMonth) return t('plans.detail.marketPrice');
-    return t('plans.detail.marketMonthPrice', { month: formatter.formatMonth(plan.planPriceContractMonth) });
-  }
-
   return (
     <>
       <SectionHeader
@@ -48,14 +42,7 @@ export function PlanFacts({ summary: { plan, projection } }: { summary: PlanSumm
         action={{ label: t('common.edit'), onPress: () => openPlanEditor(plan.id) }}
       />
       <RowCard>
-        <ListRow
-          title={t('terms.figures.planPrice')}
-          subtitle={joinDetails(
-            describePriceSource(),
-            plan.planPriceSetAt && formatter.formatDate(plan.planPriceSetAt),
-          )}
-          value={formatter.formatRandPerTonne(plan.planPrice)}
-        />
+        <PlanPriceRow plan={plan} />
         <ListRow
           title={t('terms.figures.expectedHarvest')}
           subtitle={joinDetails(formatter.formatYield(plan.yieldExpected), siloName)}

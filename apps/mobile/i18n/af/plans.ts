@@ -3,8 +3,8 @@ import type { Translations } from '../translations';
 export const plans: Translations['plans'] = {
   list: {
     title: 'Gewasplanne',
-    planCount_one: '{{count}} plan',
-    planCount_other: '{{count}} planne',
+    planCount_one: '{{count}}\u00a0plan',
+    planCount_other: '{{count}}\u00a0planne',
     view: 'Aansig',
     views: { list: 'Lys', summary: 'Opsomming' },
     share: 'Deel ’n verslag',
@@ -77,7 +77,10 @@ export const plans: Translations['plans'] = {
     overPlanned: '{{field}} is {{hectares}} groot, maar dié seisoen se planne daarvoor tel op tot {{planned}}.',
     overPlannedFields_one: '{{names}} het reeds ’n plan vir dié seisoen, dus word meer hektaar beplan as wat daar is.',
     overPlannedFields_other: '{{names}} het reeds planne vir dié seisoen, dus word meer hektaar beplan as wat daar is.',
-    yieldFollows: 'Pessimisties en optimisties volg die verwagte opbrengs totdat jy hulle verander.',
+    yieldPessimistic: 'Swak jaar',
+    yieldOptimistic: 'Goeie jaar',
+    derivedYield: 'Outo',
+    yieldFollows: 'Die swak en goeie jaar volg die verwagte opbrengs totdat jy hulle verander.',
     aboveExpected: 'Hoogstens die verwagte opbrengs',
     belowExpected: 'Minstens die verwagte opbrengs',
     expectedTonnes: '{{tonnes}} verwag',

@@ -1,8 +1,8 @@
 export const plans = {
   list: {
     title: 'Crop plans',
-    planCount_one: '{{count}} plan',
-    planCount_other: '{{count}} plans',
+    planCount_one: '{{count}}\u00a0plan',
+    planCount_other: '{{count}}\u00a0plans',
     view: 'View',
     views: { list: 'List', summary: 'Summary' },
     share: 'Share a report',
@@ -75,6 +75,9 @@ export const plans = {
     overPlanned: '{{field}} has {{hectares}}, but this season’s plans for it add up to {{planned}}.',
     overPlannedFields_one: '{{names}} already has a plan this season, so it gets more hectares than it has.',
     overPlannedFields_other: '{{names}} already have plans this season, so they get more hectares than they have.',
+    yieldPessimistic: 'Pessimistic',
+    yieldOptimistic: 'Optimistic',
+    derivedYield: 'Auto',
     yieldFollows: 'Pessimistic and optimistic follow expected until you change them.',
     aboveExpected: 'At most the expected yield',
     belowExpected: 'At least the expected yield',

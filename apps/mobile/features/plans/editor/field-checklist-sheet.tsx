@@ -1,34 +1,26 @@
-import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Field } from '@/api/records';
 import { Button } from '@/components/button';
 import { CheckboxRow, toggleValue } from '@/components/checkbox-row';
 import { BottomSheet } from '@/components/overlays/bottom-sheet';
+import type { FieldUse } from '@/domain/land-use';
 import { useFormatter } from '@/i18n/use-formatter';
 import { spacing } from '@/theme/tokens';
 
 interface FieldChecklistSheetProps {
-  fields: readonly Field[];
+  fieldUses: readonly FieldUse[];
   selectedIds: string[];
-  getPlannedHectares: (field: Field) => Big;
   onChange: (selectedIds: string[]) => void;
   onClose: () => void;
 }
 
-export function FieldChecklistSheet({
-  fields,
-  selectedIds,
-  getPlannedHectares,
-  onChange,
-  onClose,
-}: FieldChecklistSheetProps) {
+export function FieldChecklistSheet({ fieldUses, selectedIds, onChange, onClose }: FieldChecklistSheetProps) {
   const { t } = useTranslation();
   const { formatHectares } = useFormatter();
-  const unplannedFields = fields.filter((field) => getPlannedHectares(field).eq(0));
+  const unplannedUses = fieldUses.filter(({ plans }) => plans.length === 0);
 
-  function renderGroupRow(title: string, groupFields: readonly Field[]) {
-    const groupIds = groupFields.map(({ id }) => id);
+  function renderGroupRow(title: string, group: readonly FieldUse[]) {
+    const groupIds = group.map(({ field }) => field.id);
     const isChecked = groupIds.length === selectedIds.length && groupIds.every((id) => selectedIds.includes(id));
     return (
       <CheckboxRow
@@ -48,18 +40,18 @@ export function FieldChecklistSheet({
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       <View style={styles.rows}>
-        {renderGroupRow(t('plans.editor.allFields'), fields)}
-        {unplannedFields.length > 0 &&
-          unplannedFields.length < fields.length &&
-          renderGroupRow(t('plans.editor.unplannedFields'), unplannedFields)}
-        {fields.map((field) => (
+        {renderGroupRow(t('plans.editor.allFields'), fieldUses)}
+        {unplannedUses.length > 0 &&
+          unplannedUses.length < fieldUses.length &&
+          renderGroupRow(t('plans.editor.unplannedFields'), unplannedUses)}
+        {fieldUses.map(({ field, plans, plannedHectares }) => (
           <CheckboxRow
             key={field.id}
             title={field.name}
             subtitle={
-              unplannedFields.includes(field)
+              plans.length === 0
                 ? null
-                : t('plans.editor.alreadyPlanned', { hectares: formatHectares(getPlannedHectares(field)) })
+                : t('plans.editor.alreadyPlanned', { hectares: formatHectares(plannedHectares) })
             }
             subtitleColor="onWarningContainer"
             value={formatHectares(field.hectares)}

@@ -5,15 +5,14 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
-import type { Field } from '@/api/records';
+import type { DropdownAction } from '@/components/forms/dropdown';
 import { FieldRow } from '@/components/forms/field-layout';
 import { InputAction } from '@/components/forms/input-action';
 import { NumberField } from '@/components/forms/number-field';
 import { Select, SelectField } from '@/components/forms/select';
 import { TextField } from '@/components/forms/text-field';
 import { Notice } from '@/components/notice';
-import { groupBy } from '@/domain/collections';
-import { sumBy } from '@/domain/decimal';
+import { calculateLandUse } from '@/domain/land-use';
 import { findByName } from '@/domain/text';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { joinDetails } from '@/i18n/labels';
@@ -39,8 +38,8 @@ export function FieldInputs({ editedPlanId }: { editedPlanId?: string }) {
   const [isNameRequested, setIsNameRequested] = useState(false);
 
   const hectares = getTotalHectares(values, fields);
-  const otherPlansByFieldId = groupBy(seasonPlans, (plan) => (plan.id === editedPlanId ? null : plan.fieldId));
-  const getPlannedHectares = ({ id }: Field) => sumBy(otherPlansByFieldId.get(id) ?? [], (plan) => plan.hectares);
+  const otherPlans = seasonPlans.filter(({ id }) => id !== editedPlanId);
+  const { fieldUses } = calculateLandUse(fields, otherPlans);
 
   function updateValues(changes: Partial<PlanFormValues['field']>) {
     setValue('field', { ...values, ...changes }, { shouldDirty: true });
@@ -56,21 +55,23 @@ export function FieldInputs({ editedPlanId }: { editedPlanId?: string }) {
 
   function describeOverPlanning(): string | null {
     if (values.mode === 'multiple') {
-      const names = fields
-        .filter((field) => values.ids.includes(field.id) && getPlannedHectares(field).gt(0))
-        .map(({ name }) => name);
+      const names = fieldUses
+        .filter(({ field, plans }) => values.ids.includes(field.id) && plans.length > 0)
+        .map(({ field }) => field.name);
       return names.length > 0
         ? t('plans.editor.overPlannedFields', { count: names.length, names: names.join(', ') })
         : null;
     }
     const field = values.mode === 'new' ? findByName(fields, values.name) : fields.find(({ id }) => id === values.id);
-    const plannedHectares = field && getPlannedHectares(field).plus(hectares ?? 0);
+    const plannedHectares = fieldUses.find((fieldUse) => fieldUse.field === field)?.plannedHectares.plus(hectares ?? 0);
     if (!field || !plannedHectares?.gt(field.hectares)) return null;
     const sizes = { hectares: formatHectares(field.hectares), planned: formatHectares(plannedHectares) };
     return t('plans.editor.overPlanned', { field: field.name, ...sizes });
   }
 
-  const actions = [{ label: t('plans.editor.newField'), icon: Plus, onPress: () => updateValues({ mode: 'new' }) }];
+  const actions: DropdownAction[] = [
+    { label: t('plans.editor.newField'), icon: Plus, onPress: () => updateValues({ mode: 'new' }) },
+  ];
   if (!editedPlanId && fields.length > 1) {
     actions.push({
       label: t('plans.editor.severalFields'),
@@ -131,9 +132,8 @@ export function FieldInputs({ editedPlanId }: { editedPlanId?: string }) {
       {warning !== null && <Notice tone="warning" message={warning} />}
       {isChecklistOpen && (
         <FieldChecklistSheet
-          fields={fields}
+          fieldUses={fieldUses}
           selectedIds={values.ids}
-          getPlannedHectares={getPlannedHectares}
           onChange={selection.field.onChange}
           onClose={() => setIsChecklistOpen(false)}
         />

@@ -24,7 +24,7 @@ function listDerivedYields(plan: CropPlan | undefined): DerivableYield[] {
 export function YieldInputs({ plan }: { plan?: CropPlan }) {
   const { t } = useTranslation();
   const { formatInputValue } = useFormatter();
-  const { control, setValue, setFocus, getFieldState, trigger } = useFormContext<PlanFormValues>();
+  const { control, getValues, setValue, setFocus, getFieldState, trigger } = useFormContext<PlanFormValues>();
   const [derivedYields, setDerivedYields] = useState(() => listDerivedYields(plan));
 
   function deriveYields(expectedText: string) {
@@ -36,15 +36,17 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
     }
   }
 
-  function renderDerivableYield(name: DerivableYield, label: string) {
+  function renderDerivableYield(name: DerivableYield) {
     const otherNames = derivedYields.filter((other) => other !== name);
     return (
       <NumberField
         control={control}
         name={`yields.${name}`}
-        label={label}
+        label={t(`plans.editor.${name}`)}
+        placeholder={t('plans.editor.derivedYield')}
         limits={limits.CropPlan[name]}
         onChangeText={(text) => setDerivedYields(text === '' ? [...otherNames, name] : otherNames)}
+        onBlur={() => deriveYields(getValues('yields.yieldExpected'))}
       />
     );
   }
@@ -53,7 +55,7 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
     <Card>
       <SectionHeader title={t('terms.figures.yield')} caption={t('terms.units.tonnesPerHectare')} />
       <FieldRow minColumnWidth={74}>
-        {renderDerivableYield('yieldPessimistic', t('terms.scenarios.pessimistic'))}
+        {renderDerivableYield('yieldPessimistic')}
         <NumberField
           control={control}
           name="yields.yieldExpected"
@@ -62,7 +64,7 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
           onChangeText={deriveYields}
           onSubmitEditing={() => setFocus('planPrice')}
         />
-        {renderDerivableYield('yieldOptimistic', t('terms.scenarios.optimistic'))}
+        {renderDerivableYield('yieldOptimistic')}
       </FieldRow>
       {!plan && <FieldMessage hint={t('plans.editor.yieldFollows')} />}
     </Card>
