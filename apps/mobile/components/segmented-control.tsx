@@ -17,6 +17,8 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Divides the track equally instead of by label length. The track needs a width from its parent. */
+  hasEqualSegments?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -25,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   variant = 'primary',
+  hasEqualSegments,
 }: SegmentedControlProps<Value>) {
   const { colors } = useAppTheme();
   const { track, thumb, selectedText } = VARIANT_COLORS[variant];
@@ -46,6 +49,7 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.segment,
               options.length > 3 && styles.narrowSegment,
+              hasEqualSegments && styles.equalSegment,
               isSelected && { backgroundColor: colors[thumb] },
             ]}
           >
@@ -62,5 +66,6 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs, borderWidth: 1, borderRadius: 19 },
   segment: { minHeight: 38, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: 15 },
+  equalSegment: { flexBasis: 0 },
   narrowSegment: { paddingHorizontal: spacing.xs },
 });
