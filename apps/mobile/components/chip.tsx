@@ -108,6 +108,7 @@ export function ChipGroup<Value extends string>({
   if (!isScrollable) return group;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
