@@ -54,6 +54,7 @@ export function MarketScreen() {
       }
       headerContent={
         <SegmentedControl
+          hasEqualSegments
           label={t('market.views.label')}
           options={VIEWS.map((value) => ({ value, label: t(`market.views.${value}`) }))}
           value={view}

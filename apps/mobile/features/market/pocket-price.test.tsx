@@ -103,7 +103,7 @@ describe('use as plan price', () => {
     await pressButton('Use as plan price');
 
     expect(api.getRecords('cropPlan')).toMatchObject([{ planPrice: 4200, planPriceSource: 'market' }]);
-    expect(screen.getByText('From the Jul 2027 market price · 9 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('From SAFEX Jul 2027 · 9 Jan 2027')).toBeOnTheScreen();
   });
 
   it('keeps the plan price when the farmer declines', async () => {

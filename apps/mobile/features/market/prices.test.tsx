@@ -30,7 +30,7 @@ it('lists planned crops first, with month, source timestamp and price', async ()
   await renderApp({ path, records: buildBaseCase({ cropPlan: [buildCropPlan({ crop: 'soybeans' })] }) });
 
   expect(screen.getAllByTestId('commodity-card')[0]).toHaveTextContent(
-    /^SoybeansIn your planMay 2027 · Harvest\d Jan, \d\d:\d\d.*R7 600\.00\/t$/,
+    /^SoybeansIn your planMay 2027\d Jan, \d\d:\d\d.*R7 600\.00\/tYour harvest$/,
   );
 });
 

@@ -76,10 +76,6 @@ export const market: Translations['market'] = {
     noBreakEven: 'Voltooi hierdie plan se begroting om te sien of die prys jou koste dek.',
     beforeHarvest: '{{month}} is vóór hierdie plan se oes in {{harvestMonth}}; dit is dus die vorige oes se prys.',
     noHarvestQuote: 'Daar is nog nie ’n prys vir hierdie oes ({{harvestMonth}} of later) nie.',
-    noPrice: 'Nog nie ingevul nie',
-    sourceManual: 'Deur jou ingevul',
-    sourceMarket: 'Van die mark',
-    sourceQuote: 'Van die markprys vir {{month}}',
   },
   replace: {
     action: 'Gebruik as planprys',
@@ -93,7 +89,7 @@ export const market: Translations['market'] = {
   },
   calculator: {
     open: 'Werk dit uit vanaf SAFEX',
-    title: 'Van SAFEX tot in jou sak',
+    title: 'Van SAFEX na jou sak',
     apply: 'Gebruik hierdie prys',
   },
 };

@@ -73,10 +73,6 @@ export const market = {
     noBreakEven: 'Finish this plan’s budget to see whether this price covers your costs.',
     beforeHarvest: '{{month}} is before this plan’s harvest in {{harvestMonth}}, so it prices the previous crop.',
     noHarvestQuote: 'There is no price yet for this harvest ({{harvestMonth}} or later).',
-    noPrice: 'Not set yet',
-    sourceManual: 'Entered by you',
-    sourceMarket: 'From the market',
-    sourceQuote: 'From the {{month}} market price',
   },
   replace: {
     action: 'Use as plan price',
