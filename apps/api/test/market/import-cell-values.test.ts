@@ -30,7 +30,7 @@ describe('amounts', () => {
     },
   );
 
-  it.for(['-25', '\u221225', '-R25,00', 'R-25', '(25.00)'])('reads %s as -25', async (cell) => {
+  it.for(['-25', '\u221225', '-R25,00', 'R-25', '(25.00)', '25-'])('reads %s as -25', async (cell) => {
     expect(await readAmounts([cell])).toEqual([-25]);
   });
 

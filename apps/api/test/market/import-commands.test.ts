@@ -83,6 +83,7 @@ describe('import-silos', () => {
 
   it.for([
     ['Nuwe Silo,Gauteng', 'Row 3: Row 2 has different values for id nuwe-silo'],
+    ['???,Gauteng', 'Row 3, id "": Expected an id, or else a name, that contains a Latin letter'],
     ['Ander Silo,', 'Row 3, region ""'],
   ])('stores nothing beside the row %s', async ([row, expectedMessage]) => {
     const filePath = await writeCsvFile('name,region', 'Nuwe Silo,Free State', row);

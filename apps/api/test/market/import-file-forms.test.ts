@@ -53,6 +53,7 @@ describe.for([
     ['an upper-case header', text.replace(/.*/, (header) => header.toUpperCase())],
     ['a title above the header', `Silo "lys", Oktober 2026\n\n${text}`],
     ['empty rows', text.replaceAll('\n', '\n\n,,,\n')],
+    ['a repeated header', text + text],
     ['an unknown column', text.replaceAll('\n', ',note\n')],
   ])('is read with %s', async ([, content]) => {
     expect(await readContent(content)).toEqual([expected]);

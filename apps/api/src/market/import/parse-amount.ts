@@ -9,9 +9,9 @@ const patternBySeparator: Record<DecimalSeparator, RegExp> = {
   comma: /^(\d+|[1-9]\d{0,2}(?:(?: \d{3})+|(?:\.\d{3})+))(?:,(\d+))?$/,
 };
 
-/** Parses a rand amount such as "4150.5", "R4 150,50", "-R25" or the accounting negative "(25)". */
+/** Parses a rand amount such as "4150.5", "R4 150,50", "-R25" or the accounting negatives "(25)" and "25-". */
 export function parseAmount(text: string, separator: DecimalSeparator): number | undefined {
-  const signedText = text.replace(/^\((.*)\)$/, '-$1').replace(/[\u2212\u2013]/, '-');
+  const signedText = text.replace(/^\((.*)\)$|^(.*)-$/, '-$1$2').replace(/[\u2212\u2013]/, '-');
   const match = patternBySeparator[separator].exec(signedText.replace(SIGN_AND_CURRENCY_PREFIX, ''));
   if (!match) return undefined;
 

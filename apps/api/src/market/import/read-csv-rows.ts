@@ -80,7 +80,7 @@ function hasExcessCells(record: string[], titles: string[], lastColumnIndex: num
   return lastValueIndex > (record.length > titles.length ? lastColumnIndex : titles.findLastIndex(Boolean));
 }
 
-/** Returns the non-empty rows below the header. Unknown columns are ignored, and an absent cell is ''. */
+/** Returns the rows below the header, without empty rows, repeated headers and unknown columns. An absent cell is ''. */
 export async function readCsvRows<Column extends string>(
   filePath: string,
   csvColumns: CsvColumns<Column>,
@@ -99,7 +99,7 @@ export async function readCsvRows<Column extends string>(
 
   const rows = records
     .map((record, index) => ({ record, rowNumber: headerRowNumber + index + 1 }))
-    .filter(({ record }) => record.some(Boolean));
+    .filter(({ record }) => record.some(Boolean) && record.join() !== titles.join());
   if (rows.length === 0) throw new ImportError([`Expected data below the header in row ${headerRowNumber}`]);
 
   const excessCellErrors = rows

@@ -65,9 +65,11 @@ export async function readSilosFile(filePath: string, storedSilos: Silo[]): Prom
     .extend({ id: z.string() })
     .transform((silo, context) => {
       const siloIds = silo.id ? [toSlug(silo.id)] : listSiloIds(silo.name);
-      if (siloIds.length > 1)
-        context.addIssue({ code: 'custom', path: ['id'], message: formatSharedNameError(siloIds) });
-      return { ...silo, id: siloIds[0] ?? toSlug(silo.name) };
+      const id = siloIds[0] ?? toSlug(silo.name);
+      const addIdIssue = (message: string) => context.addIssue({ code: 'custom', path: ['id'], message });
+      if (siloIds.length > 1) addIdIssue(formatSharedNameError(siloIds));
+      if (!id) addIdIssue('Expected an id, or else a name, that contains a Latin letter or a digit');
+      return { ...silo, id };
     })
     .pipe(siloSchema);
   return parseCsvRows(rows, rowSchema, ({ id }) => `id ${id}`);
