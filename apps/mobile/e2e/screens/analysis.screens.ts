@@ -49,7 +49,7 @@ captureScreens([
     name: 'scenarios-buy-out-price',
     path: SCENARIOS_PATH,
     records: shortfall,
-    prepare: (page, t) => pressButton(page, new RegExp(t('scenarios.buyOut.changeHint'))),
+    prepare: (page, t) => pressButton(page, new RegExp(t('scenarios.buyOut.assumption'))),
   },
   { name: 'scenarios-incomplete', path: `/plan/${SUNFLOWER_PLAN_ID}?tab=scenarios`, records },
   {

@@ -30,8 +30,8 @@ export function BuyOutAssumption(props: BuyOutAssumptionProps) {
       <Notice
         tone="warning"
         icon={Pencil}
-        title={t('scenarios.buyOut.assumption', { price: formatRandPerTonne(props.price) })}
-        message={t('scenarios.buyOut.changeHint')}
+        title={t('scenarios.buyOut.assumption')}
+        message={t('scenarios.buyOut.changeHint', { price: formatRandPerTonne(props.price) })}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <BuyOutPriceSheet {...props} onClose={() => setIsEditing(false)} />}

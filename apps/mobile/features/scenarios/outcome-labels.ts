@@ -5,14 +5,13 @@ import { joinDetails } from '@/i18n/labels';
 
 type Shortfall = Pick<ScenarioTotals, 'hasShortfall' | 'shortfallTonnes' | 'profitAfterBuyOut'>;
 
-/** "100.0 t short on contracts · −R246 000.00 after buy-out", or `null` without a shortfall. */
+/** One line for the missing tonnes and one for the profit after buy-out, or `null` without a shortfall. */
 export function describeShortfall(shortfall: Shortfall, t: TFunction, formatter: Formatter): string | null {
   const { hasShortfall, shortfallTonnes, profitAfterBuyOut } = shortfall;
   if (!hasShortfall) return null;
-  return joinDetails(
-    t('scenarios.shortfall.tonnes', { tonnes: formatter.formatTonnes(shortfallTonnes) }),
-    profitAfterBuyOut && t('scenarios.shortfall.afterBuyOut', { profit: formatter.formatRand(profitAfterBuyOut) }),
-  );
+  const tonnesText = t('scenarios.shortfall.tonnes', { tonnes: formatter.formatTonnes(shortfallTonnes) });
+  if (!profitAfterBuyOut) return tonnesText;
+  return `${tonnesText}\n${t('scenarios.buyOut.profit')}: ${formatter.formatRand(profitAfterBuyOut)}`;
 }
 
 /** Explains a `null` profit that is caused by tonnes without a plan price. */

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     borderRadius: CELL_RADIUS,
     overflow: 'hidden',
   },

@@ -50,6 +50,7 @@ export function SensitivitySection({ projection, grid, stepPercent, onStepChange
       <Card style={styles.card}>
         <SegmentedControl
           variant="subtle"
+          hasEqualSegments
           label={t('scenarios.grid.unit')}
           options={GRID_FIGURES.map((value) => ({ value, label: t(`scenarios.grid.${value}`) }))}
           value={figure}

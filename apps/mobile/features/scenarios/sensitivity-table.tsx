@@ -90,7 +90,9 @@ export function SensitivityTable({ grid, figure }: { grid: SensitivityGrid; figu
       </ScrollableTable>
       {selectedCell && (
         <View accessible style={[styles.selection, { backgroundColor: colors.surfaceVariant }]}>
-          <Text variant="caption">{describeAssumptions(selectedCell)}</Text>
+          <Text variant="caption" style={styles.assumptions}>
+            {describeAssumptions(selectedCell)}
+          </Text>
           <Amount align="right" color={getProfitColor(selectedCell[figure])} testID="grid-selected-amount">
             {formatExactAmount(selectedCell[figure])}
           </Amount>
@@ -121,10 +123,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.input,
   },
+  assumptions: { flexGrow: 1, flexBasis: '40%' },
   shortfall: { width: '100%' },
 });
