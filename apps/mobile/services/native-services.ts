@@ -1,5 +1,6 @@
 import { radius } from '@/theme/tokens';
 import { NativeDatePicker } from './date-picker';
+import { nativeDocuments } from './documents';
 import { asyncKeyValueStorage } from './key-value-storage';
 import { authorizeWithProvider } from './provider-authorization';
 import type { Services } from './services';
@@ -14,6 +15,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     syncTriggers: createNativeSyncTriggers(apiBaseUrl),
     authorizeWithProvider,
     DatePicker: NativeDatePicker,
+    documents: nativeDocuments,
     sheetScreenOptions: {
       presentation: 'formSheet',
       sheetAllowedDetents: 'fitToContents',

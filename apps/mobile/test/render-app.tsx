@@ -6,6 +6,7 @@ import { NativeDatePicker } from '@/services/date-picker';
 import { ServicesContext, type Services } from '@/services/services';
 import type { RecordLists } from './factories';
 import { createFakeApi, type FakeApi } from './fakes/fake-api';
+import { createFakeDocuments } from './fakes/fake-documents';
 import { createFakePhone, disposePhones } from './fakes/fake-phone';
 
 interface RenderAppOptions {
@@ -42,6 +43,7 @@ export async function renderApp({
   if (isSignedIn) await Promise.all([phone.signInAndSync(), advanceTime()]);
   await disposePhones();
 
+  const documents = createFakeDocuments();
   const services: Services = {
     apiBaseUrl: api.apiBaseUrl,
     httpAdapter: api.httpAdapter,
@@ -50,6 +52,7 @@ export async function renderApp({
     syncTriggers,
     authorizeWithProvider: async () => null,
     DatePicker: NativeDatePicker,
+    documents,
     sheetScreenOptions: { presentation: 'formSheet' },
     ...serviceOverrides,
   };
@@ -66,5 +69,5 @@ export async function renderApp({
     await advanceTime();
   }
 
-  return { api, tokenStorage, keyValueStorage, triggerSync, getPathname };
+  return { api, documents, tokenStorage, keyValueStorage, triggerSync, getPathname };
 }

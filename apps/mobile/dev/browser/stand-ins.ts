@@ -1,12 +1,14 @@
 import type { Services } from '@/services/services';
 import { lightColors } from '@/theme/colors';
 import { BrowserDatePicker } from './date-picker';
+import { browserDocuments } from './documents';
 import { browserTokenStorage } from './token-storage';
 
 /** Replacements for the services that a browser lacks. */
 export const browserStandIns: Partial<Services> = {
   tokenStorage: browserTokenStorage,
   DatePicker: BrowserDatePicker,
+  documents: browserDocuments,
   sheetScreenOptions: {
     presentation: 'transparentModal',
     contentStyle: { justifyContent: 'flex-end', backgroundColor: lightColors.backdrop },
