@@ -21,6 +21,7 @@ import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useFormatter } from '@/i18n/use-formatter';
 import { selectOverheadById, selectOverheadsBySeason } from '@/store/selectors/season-costs';
 import { selectSeasonById } from '@/store/selectors/seasons';
+import { spacing } from '@/theme/tokens';
 
 const SUGGESTION_KEYS = ['rent', 'salaries', 'instalments', 'insurance', 'electricity'] as const;
 

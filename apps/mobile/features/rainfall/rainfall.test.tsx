@@ -82,6 +82,15 @@ describe('history', () => {
     expect(screen.getAllByText('This day adds up to more than 500 mm')).toHaveLength(2);
   });
 
+  it('totals 1 000 readings and renders only those near the screen', async () => {
+    const rainfall = Array.from({ length: 1000 }, (_, index) => buildRainfall({ id: buildId(index), mm: 0.1 }));
+
+    await renderHistory(buildBaseCase({ rainfall }));
+
+    expect(screen.getByTestId('rainfall-total')).toHaveTextContent('100 mm');
+    expect(screen.getAllByTestId('rainfall-row').length).toBeLessThan(30);
+  });
+
   it('restores a deleted reading with Undo', async () => {
     await renderHistory(buildSampleRecords());
     await pressButton(/Fri 8 Jan/);

@@ -19,6 +19,7 @@ import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useAppStore } from '@/store/hooks';
 import { selectSeasonDeleteCounts } from '@/store/selectors/delete-counts';
 import { selectSeasonById } from '@/store/selectors/seasons';
+import { spacing } from '@/theme/tokens';
 import { useSeasonForm } from './use-season-form';
 
 const SEASON_KINDS: SeasonKind[] = ['summer', 'winter'];

@@ -54,6 +54,16 @@ describe('seasons', () => {
     expect(getActiveSeasonRadio()).toHaveAccessibleName('Active season: 2027');
   });
 
+  it('keeps a typed name when the kind of season changes', async () => {
+    await renderSeasons({});
+    await pressButton('Add season');
+    await fillInput('Season name', 'Koring 2027');
+
+    await pressByRole('radio', 'Winter');
+
+    expect(screen.getByLabelText('Season name')).toHaveDisplayValue('Koring 2027');
+  });
+
   it('keeps the active season when the farmer declines to switch', async () => {
     await renderSeasons(buildBaseCase());
     await pressButton('Add season');

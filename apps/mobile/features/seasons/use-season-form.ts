@@ -67,7 +67,9 @@ export function useSeasonForm(season: Season | undefined) {
   }, [form, selectedStartDate]);
 
   function applyProposal(kind: SeasonKind) {
+    const typedLabel = form.getFieldState('label').isDirty && form.getValues('label');
     form.reset({ kind, becomesActive, ...proposeSeason(getToday(), kind, otherSeasons) });
+    if (typedLabel) form.setValue('label', typedLabel, { shouldDirty: true });
   }
 
   return {
