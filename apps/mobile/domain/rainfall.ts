@@ -16,9 +16,13 @@ export interface MonthlyRainfall {
   mm: number;
 }
 
+function toTenths(mm: number): number {
+  return Math.round(mm * 10);
+}
+
 /** Adds whole tenths of a millimetre, the stored precision, so the total is exact. */
 export function sumRainfall(observations: Observations): number {
-  return observations.reduce((tenths, { mm }) => tenths + Math.round(mm * 10), 0) / 10;
+  return observations.reduce((tenths, { mm }) => tenths + toTenths(mm), 0) / 10;
 }
 
 function sumRainfallByPeriod(observations: Observations, getPeriod: (date: string) => string): Map<string, number> {
@@ -52,6 +56,13 @@ export function calculateMonthlyRainfall(observations: Observations, season: Dat
 
 /** Returns the dates whose observations add up to more than the daily limit, which two offline phones can cause. */
 export function findDatesOverLimit(observations: Observations): Set<string> {
-  const excessiveTotals = [...sumRainfallByDate(observations)].filter(([, mm]) => mm > MAX_DAILY_RAINFALL_MM);
-  return new Set(excessiveTotals.map(([date]) => date));
+  // One pass without grouping: the sync indicator runs this on every farm after each rainfall edit.
+  const tenthsByDate = new Map<string, number>();
+  const dates = new Set<string>();
+  for (const { date, mm } of observations) {
+    const tenths = (tenthsByDate.get(date) ?? 0) + toTenths(mm);
+    tenthsByDate.set(date, tenths);
+    if (tenths > MAX_DAILY_RAINFALL_MM * 10) dates.add(date);
+  }
+  return dates;
 }
