@@ -11,7 +11,6 @@ import { Notice } from '@/components/notice';
 import { SegmentedControl } from '@/components/segmented-control';
 import { isBudgetEmpty } from '@/domain/budget-copy';
 import type { PlanSummary } from '@/domain/plan-summary';
-import type { Projection } from '@/domain/projection';
 import { useFormatter } from '@/i18n/use-formatter';
 import { CopyFromButton } from './budget-copy-actions';
 import { CostLineList } from './cost-line-list';
@@ -22,7 +21,7 @@ const MODES = ['combined', 'itemised'] as const;
 
 export function BudgetCard({ summary, editor }: { summary: PlanSummary; editor: BudgetEditor }) {
   const { t } = useTranslation();
-  const { formatRandPerHectare } = useFormatter();
+  const { formatRand, formatRandPerHectare, formatHectares } = useFormatter();
   const { plan, budget } = summary;
   const { mode, projection } = editor;
   const storedCostPerHa = summary.projection.costPerHa;
@@ -31,6 +30,7 @@ export function BudgetCard({ summary, editor }: { summary: PlanSummary; editor: 
   return (
     <Card>
       <SegmentedControl
+        hasEqualSegments
         variant="subtle"
         label={t('budget.mode')}
         options={MODES.map((value) => ({ value, label: t(`budget.modes.${value}`) }))}
@@ -60,32 +60,24 @@ export function BudgetCard({ summary, editor }: { summary: PlanSummary; editor: 
       )}
       {mode === 'itemised' &&
         (hasLines ? <CostLineList lineCosts={projection.lineCosts} /> : <EmptyCostLines summary={summary} />)}
+      {hasLines && (
+        <ListRow
+          isFlush
+          title={t('budget.total', { hectares: formatHectares(plan.hectares) })}
+          value={formatRand(projection.totalCost)}
+          valueVariant="title"
+        />
+      )}
       {(hasLines || (projection.isBudgetComplete && !editor.hasUnsavedAmount)) && (
-        <BudgetTotal hectares={plan.hectares} projection={projection} />
+        <View style={styles.marker}>
+          {projection.isBudgetComplete ? (
+            <Badge icon={CircleCheck} label={t('budget.complete')} />
+          ) : (
+            <Badge icon={TriangleAlert} tone="warning" label={t('budget.incomplete')} />
+          )}
+        </View>
       )}
     </Card>
-  );
-}
-
-function BudgetTotal({ hectares, projection }: { hectares: number; projection: Projection }) {
-  const { t } = useTranslation();
-  const { formatRand, formatHectares } = useFormatter();
-  return (
-    <>
-      <ListRow
-        isFlush
-        title={t('budget.total', { hectares: formatHectares(hectares) })}
-        value={formatRand(projection.totalCost)}
-        valueVariant="title"
-      />
-      <View style={styles.marker}>
-        {projection.isBudgetComplete ? (
-          <Badge icon={CircleCheck} label={t('budget.complete')} />
-        ) : (
-          <Badge icon={TriangleAlert} tone="warning" label={t('budget.incomplete')} />
-        )}
-      </View>
-    </>
   );
 }
 

@@ -15,14 +15,15 @@ const ALL_ENTRIES: CostLine['entry'][] = [...BASIC_ENTRIES, 'perTonne', 'percent
 /** The choice of how a line is calculated, and the inputs of that choice. */
 export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInputPrice[] }) {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = useFormContext<CostLineValues>();
+  const { control, getValues, setValue, clearErrors } = useFormContext<CostLineValues>();
   const entry = useWatch({ control, name: 'entry' });
   const [showsAllEntries, setShowsAllEntries] = useState(!BASIC_ENTRIES.includes(entry));
   const entries = showsAllEntries ? ALL_ENTRIES : BASIC_ENTRIES;
 
-  /** Interest belongs to no input category, so it must not keep the proposed one. */
-  function classifyInterest(newEntry: CostLine['entry']) {
+  function handleEntryChange(newEntry: CostLine['entry']) {
+    clearErrors();
     if (newEntry !== 'interest') return;
+    // Interest belongs to no input category, so it must not keep the proposed one.
     setValue('category', 'other');
     if (getValues('label') === '') setValue('label', t('budget.line.entries.interest'));
   }
@@ -34,7 +35,7 @@ export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInp
         name="entry"
         label={t('budget.line.entry')}
         options={entries.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
-        onChange={classifyInterest}
+        onChange={handleEntryChange}
       />
       {entry === 'perHa' && <CostAmountField name="perHa" unit={t('terms.units.randPerHectare')} isLast />}
       {entry === 'perTonne' && <CostAmountField name="perTonne" unit={t('terms.units.randPerTonne')} isLast />}

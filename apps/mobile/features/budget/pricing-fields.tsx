@@ -15,18 +15,19 @@ const PACK_NAMES: Partial<Record<PricedPer, 'bag' | 'container'>> = {
 
 /** These fields need a FormProvider whose form holds PricingValues under `pricing`. */
 function usePricingForm() {
-  const { control, setValue } = useFormContext<{ pricing: PricingValues }>();
-  return { control, setValue, pricing: useWatch({ control, name: 'pricing' }) };
+  const form = useFormContext<{ pricing: PricingValues }>();
+  return { ...form, pricing: useWatch({ control: form.control, name: 'pricing' }) };
 }
 
 export function UnitField() {
   const { t } = useTranslation();
-  const { setValue, pricing } = usePricingForm();
+  const { setValue, clearErrors, pricing } = usePricingForm();
   const units = new Set([...COST_UNITS, pricing.unit]);
 
   function changeUnit(unit: string) {
     if (unit === pricing.unit) return;
     setValue('pricing', { unit, pricedPer: listPricedPerOptions(unit)[0], packSize: '' }, { shouldDirty: true });
+    clearErrors('pricing');
   }
 
   return (
@@ -41,13 +42,19 @@ export function UnitField() {
 
 export function PricedPerField() {
   const { t } = useTranslation();
-  const { control, pricing } = usePricingForm();
+  const { control, clearErrors, pricing } = usePricingForm();
   const options = listPricedPerOptions(pricing.unit).map((value) => ({
     value,
     label: value === 'appliedUnit' ? getUnitName(pricing.unit, t) : t(`budget.pricing.options.${value}`),
   }));
   return (
-    <SelectField control={control} name="pricing.pricedPer" label={t('budget.pricing.pricedPer')} options={options} />
+    <SelectField
+      control={control}
+      name="pricing.pricedPer"
+      label={t('budget.pricing.pricedPer')}
+      options={options}
+      onChange={() => clearErrors('pricing')}
+    />
   );
 }
 

@@ -66,6 +66,7 @@ export function PlansScreen() {
       }
       headerContent={
         <SegmentedControl
+          hasEqualSegments
           label={t('plans.list.view')}
           options={VIEWS.map((value) => ({ value, label: t(`plans.list.views.${value}`) }))}
           value={view}

@@ -21,7 +21,7 @@ export const budget: Translations['budget'] = {
   lineNeeds: 'Kort {{values}}',
   emptyTitle: 'Lys wat dit kos om te plant',
   emptyMessage: 'Begin met dié gewas se gewone koste en vul jou eie bedrae in, of voeg dit een vir een by.',
-  addUsualCosts: 'Voeg die gewone koste by',
+  addUsualCosts: 'Voeg gewone koste by',
   copyFromPlan: 'Kopieer van ’n ander plan',
   copyOfferTitle_one: 'Gebruik dié begroting vir nog {{count}} plan',
   copyOfferTitle_other: 'Gebruik dié begroting vir nog {{count}} planne',

@@ -36,7 +36,7 @@ export const plans: Translations['plans'] = {
     manualPrice: 'Self ingevul',
     marketPrice: 'Van die mark',
     marketMonthPrice: 'Van SAFEX {{month}}',
-    noPrice: 'Nog nie ingevul nie',
+    noPrice: 'Nog geen prys nie',
     needsPrice: '{{tonnes}} kort ’n prys voordat daar ’n winssyfer is.',
     needsPriceWithContracts: 'Kontrakte bring {{revenue}} in. Die ander {{tonnes}} kort ’n prys.',
     edit: 'Wysig plan',

@@ -35,7 +35,7 @@ export function HarvestPreview({ fields }: { fields: readonly Field[] }) {
   return (
     <PreviewRow
       caption={t('plans.editor.expectedTonnes', { tonnes: formatTonnes(productionTonnes) })}
-      value={revenue ? t(revenueKey, { amount: formatRand(revenue) }) : t('terms.missingInputs.planPrice')}
+      value={revenue ? t(revenueKey, { amount: formatRand(revenue) }) : t('plans.detail.noPrice')}
     />
   );
 }

@@ -90,7 +90,7 @@ function PlanForm({
           </FieldRow>
           <FieldInputs editedPlanId={edited?.plan.id} />
           <FieldRow>
-            <CropField control={control} name="cropIdentity.crop" />
+            <CropField control={control} name="cropIdentity.crop" onChange={() => form.clearErrors('cropIdentity')} />
             {crop === 'other' && <CropLabelField control={control} name="cropIdentity.cropLabel" />}
             <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />
           </FieldRow>
