@@ -41,6 +41,33 @@ describe('a new plan', () => {
     expect(screen.getByLabelText('Hectares')).toHaveDisplayValue('40');
   });
 
+  it('drops the picked field when the farm changes', async () => {
+    const { api } = await renderApp({ records: buildSampleRecords(), path: `/plan-editor?duplicateOfId=${PLAN_ID}` });
+    await openDropdown('Field');
+    await pressButton('New field');
+    await fillInput('Field name', 'Vlei');
+
+    await selectOption('Farm', 'Vaalbank');
+    await pressButton('Choose from your fields');
+    await pressButton('Save crop plan');
+
+    expect(screen.getByText('Choose one')).toBeOnTheScreen();
+    expect(api.getRecords('cropPlan')).toHaveLength(5);
+  });
+
+  it('creates one copy when saved again after a failed write', async () => {
+    const records = buildBaseCase({ costLine: [buildCostLine()] });
+    const { api, keyValueStorage } = await renderApp({ records, path: `/plan-editor?duplicateOfId=${PLAN_ID}` });
+    keyValueStorage.failOperation('write');
+    await pressButton('Save crop plan');
+
+    keyValueStorage.clearFaults();
+    await pressButton('Save crop plan');
+
+    expect(api.getRecords('cropPlan')).toHaveLength(2);
+    expect(api.getRecords('costLine')).toHaveLength(2);
+  });
+
   it('stops deriving a yield once the farmer edits it', async () => {
     await renderApp(NEW_PLAN);
 

@@ -19,11 +19,13 @@ export function FarmInput({ options: { farms, fields } }: { options: PlanFormOpt
     setValue('farm', { ...farm, mode, id }, { shouldDirty: true });
     clearErrors(['farm', 'field']);
     const field = getValues('field');
-    const hasTypedField = field.mode === 'new' && field.name !== '';
     const farmFields = fields.filter(({ farmId }) => farmId === id);
     const hasFieldOfFarm = farmFields.some((candidate) => [field.id, ...field.ids].includes(candidate.id));
-    if (hasTypedField || hasFieldOfFarm) return;
-    setValue('field', { ...getDefaultFieldValues(farmFields, formatter), hectares: field.hectares });
+    if (hasFieldOfFarm) return;
+    const { name, hectares } = field;
+    const defaults = getDefaultFieldValues(farmFields, formatter);
+    const hasTypedName = field.mode === 'new' && name !== '';
+    setValue('field', { ...defaults, name, hectares, mode: hasTypedName ? 'new' : defaults.mode });
   }
 
   if (farm.mode === 'new') {

@@ -98,7 +98,7 @@ export function getDefaultPlanValues(
   const { formatInputValue } = formatter;
   const { farmId, fieldId, seasonId } = plan ?? presets;
   const field = fields.find(({ id }) => id === fieldId);
-  const farm = farms.find(({ id }) => id === (farmId ?? field?.farmId)) ?? farms[0];
+  const farm = farms.find(({ id }) => id === (field?.farmId ?? farmId)) ?? farms[0];
   const farmFields = fields.filter((candidate) => candidate.farmId === farm?.id);
   return {
     farm: { mode: farm ? 'existing' : 'new', id: farm?.id ?? '', name: '' },
