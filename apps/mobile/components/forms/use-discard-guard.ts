@@ -20,14 +20,16 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 
 /**
  * Asks before the screen closes while `hasUnsavedEdits`, whether by button, gesture or Android's back button.
+ * While `onBack` is set, it runs instead and the screen stays open.
  * Returns a function that disables the guard, to call before navigating away after a save or delete.
  */
-export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+export function useDiscardGuard(hasUnsavedEdits: boolean, onBack?: () => void): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const isDisabledRef = useRef(false);
 
-  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+  usePreventRemove(hasUnsavedEdits || onBack !== undefined, async ({ data }) => {
+    if (onBack && !isDisabledRef.current) return onBack();
     const canClose = isDisabledRef.current || (await confirmDiscard());
     if (canClose) navigation.dispatch(data.action);
   });

@@ -17,6 +17,8 @@ interface EditorFormOptions<Values extends FieldValues, Output> {
   onSave: (values: Output, closeEditor: CloseEditor) => Promise<void>;
   /** Translates a rejection of `onSave`. The default reports a failed write. */
   describeError?: (error: unknown) => string;
+  /** Replaces closing the screen, so that a form with several steps returns to its previous step. */
+  onBack?: () => void;
 }
 
 export function useEditorForm<Values extends FieldValues, Output>({
@@ -24,11 +26,12 @@ export function useEditorForm<Values extends FieldValues, Output>({
   defaultValues,
   onSave,
   describeError,
+  onBack,
 }: EditorFormOptions<Values, Output>) {
   const { t } = useTranslation();
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
   const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
-  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty, onBack);
   const [saveError, setSaveError] = useState<string>();
   // A ref, because a second tap can arrive before the render that disables the button.
   const statusRef = useRef<'editing' | 'saving' | 'closed'>('editing');

@@ -1,6 +1,4 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Contract, RecordEdit } from '@/api/records';
 import type { CloseEditor } from '@/components/forms/use-editor-form';
@@ -9,6 +7,7 @@ import { buildBudgetCopyEdits } from '@/domain/budget-copy';
 import { canLinkContract } from '@/domain/contract';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { useRecordActions } from '@/features/records/use-record-actions';
+import { useRecordIdCache } from '@/features/records/use-record-id-cache';
 import { useAppStore } from '@/store/hooks';
 import { selectContractsByPlan } from '@/store/selectors/contracts';
 import { selectActiveSeason, selectSeasonById } from '@/store/selectors/seasons';
@@ -20,19 +19,13 @@ export interface PlanEditorSource {
   duplicated?: PlanSummary;
 }
 
-/** Ids are stable per key, so that saving again after a failed write creates no duplicates. */
-function createRecordIdCache(): (key: string) => string {
-  const idsByKey: Record<string, string> = {};
-  return (key) => (idsByKey[key] ??= randomUUID());
-}
-
 /** Returns the form's save handler, which writes the plans and everything that changes with them in one save. */
 export function usePlanSave({ edited, duplicated }: PlanEditorSource, options: PlanFormOptions) {
   const { t } = useTranslation();
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const { saveRecords, buildSettingsEdit } = useRecordActions();
-  const [getRecordId] = useState(createRecordIdCache);
+  const getRecordId = useRecordIdCache();
 
   function confirmUnlink(contracts: Contract[]): Promise<boolean> {
     return requestConfirmation({
