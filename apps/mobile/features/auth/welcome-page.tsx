@@ -15,8 +15,8 @@ interface WelcomePageProps {
   children: ReactNode;
 }
 
-/** Below this window height the illustration is cropped, so that the main action shows without scrolling. */
-const COMPACT_WINDOW_HEIGHT = 700;
+/** On a narrower phone the illustration is cropped, so that the main action shows without scrolling. */
+const COMPACT_WINDOW_WIDTH = 360;
 /** Keeps the control that follows the focused input above the keyboard too. */
 const KEYBOARD_OFFSET = CONTROL_HEIGHT + 2 * spacing.xl;
 const MAX_TITLE_WIDTH = 280;
@@ -26,15 +26,15 @@ export function WelcomePage({ title, message, headerAction, children }: WelcomeP
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < COMPACT_WINDOW_WIDTH;
   const headerColorStyle = { backgroundColor: colors.primaryContainer };
   return (
     <View style={[styles.page, { backgroundColor: colors.background }]}>
       <View style={[headerColorStyle, { height: insets.top }]} />
       <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled" bounces={false}>
         <View style={[styles.header, headerColorStyle]}>
-          <Text variant={isCompact ? 'titleLarge' : 'headline'}>{t('common.appName')}</Text>
+          <Text variant="headline">{t('common.appName')}</Text>
           {headerAction}
         </View>
         <View style={isCompact && styles.croppedIllustration}>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: spacing.screenPadding,

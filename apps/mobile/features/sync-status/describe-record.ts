@@ -76,7 +76,7 @@ export function getEditorHref({ recordType, record }: RecordChange): string {
     case 'farmInputPrice':
       return '/input-prices';
     case 'overheadCost':
-      return '/overheads';
+      return `/overhead-editor?seasonId=${record.seasonId}&overheadId=${record.id}`;
     case 'cropPlan':
       return `/plan-editor?planId=${record.id}`;
     case 'budget':
@@ -86,7 +86,7 @@ export function getEditorHref({ recordType, record }: RecordChange): string {
     case 'contract':
       return `/contract-editor?contractId=${record.id}`;
     case 'customSiloBasis':
-      return '/pocket-price';
+      return `/pocket-price?commodity=${record.commodity}`;
     case 'rainfall':
       return `/rainfall-editor?farmId=${record.farmId}&rainfallId=${record.id}`;
   }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
+import { SkeletonCards } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useSignOut } from '@/features/account/use-sign-out';
 import { describeErrorCode } from '@/features/auth/describe-request-error';
@@ -19,6 +19,7 @@ import {
   selectSyncErrorCode,
 } from '@/store/sync-selectors';
 import { useAppTheme } from '@/theme/theme';
+import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
 /** Replaces the signed-in navigator until the first pull completes, so none of its actions may navigate. */
 export function FirstSyncScreen() {
@@ -40,12 +41,20 @@ export function FirstSyncScreen() {
     );
   }
 
+  if (errorCode) {
+    return (
+      <WelcomePage title={t('sync.firstSync.failedTitle')} message={t('sync.firstSync.message')}>
+        <Notice tone="error" message={describeErrorCode(errorCode, t)} />
+        {isSyncing ? <DownloadProgress /> : <Button label={t('common.retry')} onPress={syncNow} />}
+        {signOutButton}
+      </WelcomePage>
+    );
+  }
+
   return (
     <WelcomePage title={t('sync.firstSync.title')} message={t('sync.firstSync.message')}>
-      {errorCode && (
-        <Notice tone="error" title={t('sync.firstSync.failedTitle')} message={describeErrorCode(errorCode, t)} />
-      )}
-      {errorCode && !isSyncing ? <Button label={t('common.retry')} onPress={syncNow} /> : <DownloadProgress />}
+      <DownloadProgress />
+      <SkeletonCards cardCount={2} />
       {signOutButton}
     </WelcomePage>
   );
@@ -57,16 +66,16 @@ function DownloadProgress() {
   const { formatDecimal } = useFormatter();
   const count = useAppSelector(selectFirstPullProgress);
   return (
-    <Card style={styles.progress}>
+    <View style={styles.progress}>
       <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
       <Text variant="bodyStrong" aria-live="polite" style={styles.progressText}>
         {t('sync.firstSync.progress', { count, formattedCount: formatDecimal(count) })}
       </Text>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingVertical: 14 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: CONTROL_HEIGHT },
   progressText: { flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ export const auth: Translations['auth'] = {
   },
   signUp: {
     title: 'Skep ’n rekening',
-    message: 'Jou rekening hou jou rekords veilig en dieselfde op al jou fone. Net jy kan dit oopmaak.',
+    message: 'Jou rekening hou jou rekords veilig en dieselfde op al jou fone. Geen ander rekening kan dit sien nie.',
     submit: 'Skep rekening',
   },
   recover: {
@@ -26,7 +26,7 @@ export const auth: Translations['auth'] = {
       'Gebruik die herstelkode wat jy in Instellings geskep het om ’n nuwe wagwoord te kies. ’n Kode werk een keer.',
     code: 'Herstelkode',
     noCodeTitle: 'Geen herstelkode nie?',
-    noCodeMessage: 'Vra jou Siloplan-verskaffer om een vir jou e-posadres uit te reik.',
+    noCodeMessage: 'Vra die persoon wat jou Siloplan-diens bestuur vir een.',
     submit: 'Stel nuwe wagwoord',
   },
   signInAgain: {

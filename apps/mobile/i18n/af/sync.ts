@@ -24,7 +24,7 @@ export const sync: Translations['sync'] = {
     'Hierdie foon kon nie jou jongste veranderinge stoor nie. Maak spasie oop en tik dan Sinchroniseer nou.',
   firstSync: {
     title: 'Ons haal jou rekords',
-    message: 'Dit gebeur een keer op elke foon. Daarna werk Siloplan sonder sein.',
+    message: 'Siloplan het sein nodig vir hierdie eerste aflaai. Daarna werk dit sonder sein.',
     progress_zero: 'Koppel tans…',
     progress_one: '{{formattedCount}} rekord tot dusver',
     progress_other: '{{formattedCount}} rekords tot dusver',

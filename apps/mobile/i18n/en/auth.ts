@@ -15,7 +15,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create an account',
-    message: 'Your account keeps your records safe and the same on all your phones. Only you can open it.',
+    message: 'Your account keeps your records safe and the same on all your phones. No other account can see them.',
     submit: 'Create account',
   },
   recover: {
@@ -23,7 +23,7 @@ export const auth = {
     message: 'Use the recovery code that you created in Settings to choose a new password. A code works once.',
     code: 'Recovery code',
     noCodeTitle: 'No recovery code?',
-    noCodeMessage: 'Ask whoever provides Siloplan to you to issue one for your email address.',
+    noCodeMessage: 'Ask the person who runs your Siloplan service for one.',
     submit: 'Set new password',
   },
   signInAgain: {

@@ -21,7 +21,7 @@ export const sync = {
   storageWriteFailed: 'This phone could not store your latest changes. Free up some space, then tap Sync now.',
   firstSync: {
     title: 'Fetching your records',
-    message: 'This happens once on each phone. After that, Siloplan works without signal.',
+    message: 'Siloplan needs signal for this first download. After that, it works without.',
     progress_zero: 'Connecting…',
     progress_one: '{{formattedCount}} record so far',
     progress_other: '{{formattedCount}} records so far',
