@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { CostLine, CropPlan } from '@/api/records';
 import type { MissingInput } from '@/domain/budget';
+import type { CategoryCost } from '@/domain/cost-breakdown';
 import type { CostLineInput } from '@/domain/cost-line';
 import type { CropIdentity } from '@/domain/crop';
 import type { Formatter } from '@/domain/formatter';
@@ -17,6 +18,10 @@ export function getPlanName(plan: CropIdentity & Pick<CropPlan, 'fieldName'>, t:
 
 export function getCostLineName({ category, label }: Pick<CostLine, 'category' | 'label'>, t: TFunction): string {
   return label || t(`terms.costCategories.${category}`);
+}
+
+export function getCategoryCostName({ category, label }: CategoryCost, t: TFunction): string {
+  return category === 'combined' ? t('dashboard.costs.combined') : getCostLineName({ category, label: label ?? '' }, t);
 }
 
 export function getUnitName(unit: string | null | undefined, t: TFunction): string {
