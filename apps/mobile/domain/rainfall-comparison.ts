@@ -2,7 +2,7 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { subYears } from 'date-fns/subYears';
 import type { Rainfall, Season } from '@/api/records';
 import { parseCalendarDate, toCalendarDate, toYearMonth } from './calendar-date';
-import { calculateMonthlyRainfall, type MonthlyRainfall } from './rainfall';
+import { calculateMonthlyRainfall, calculateSeasonRainfall, type MonthlyRainfall } from './rainfall';
 import { findPreviousSeason } from './season';
 
 export interface ComparedMonth extends MonthlyRainfall {
@@ -12,7 +12,7 @@ export interface ComparedMonth extends MonthlyRainfall {
 
 export interface RainfallComparison {
   months: ComparedMonth[];
-  hasPreviousRainfall: boolean;
+  previousTotalMm: number;
   /** Undefined when no season covers the year before, whose observations are then compared by date. */
   previousSeason: Season | undefined;
 }
@@ -60,7 +60,7 @@ export function compareSeasonRainfall(
     .lastIndexOf(true);
   return {
     months: months.slice(0, Math.max(MIN_MONTH_COUNT, lastRelevantIndex + 1)),
-    hasPreviousRainfall: months.some(({ previousMm }) => previousMm > 0),
+    previousTotalMm: calculateSeasonRainfall(observations, previousRange),
     previousSeason,
   };
 }

@@ -18,7 +18,7 @@ test('Undo of a farm delete restores its plan and the contract link', async ({ p
   await pressButton(page, /^Rietfontein/);
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete farm');
-  await expect(getText(page, /1 field, 1 crop plan and 1 budget\. 1 contract stays/)).toBeVisible();
+  await expect(page.getByRole('dialog').last()).toContainText('1 field, 1 crop plan and 1 budget. 1 contract stays');
   await pressButton(page, 'Delete');
   await expect(getText(page, 'No farms yet')).toBeVisible();
 

@@ -13,6 +13,6 @@ export function describeDeleteCounts({ descendantCounts, unlinkedContractCount }
   const records = phrases.length > 0 ? `${phrases.join(', ')} ${t('common.and')} ${lastPhrase}` : lastPhrase;
   const removal = t('farms.cascade.removes', { records });
   return unlinkedContractCount > 0
-    ? `${removal} ${t('farms.cascade.unlinks', { count: unlinkedContractCount })}`
+    ? `${removal}\n\n${t('farms.cascade.unlinks', { count: unlinkedContractCount })}`
     : removal;
 }

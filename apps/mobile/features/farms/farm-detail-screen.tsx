@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Fence from 'lucide-react-native/icons/fence';
 import FileUp from 'lucide-react-native/icons/file-up';
-import LandPlot from 'lucide-react-native/icons/land-plot';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -109,7 +109,7 @@ function FarmDetail({ overview }: { overview: FarmOverview }) {
               <SectionHeader title={t('farms.detail.fields')} action={addFieldAction} />
             ) : (
               <EmptyState
-                icon={LandPlot}
+                icon={Fence}
                 title={t('farms.detail.emptyTitle')}
                 message={t('farms.detail.emptyMessage')}
                 action={addFieldAction}

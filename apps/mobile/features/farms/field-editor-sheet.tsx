@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { limits } from '@/api/generated/limits';
 import type { Farm, Field, RecordDraft } from '@/api/records';
 import { Button } from '@/components/button';
+import { FieldRow } from '@/components/forms/field-layout';
 import { NumberField } from '@/components/forms/number-field';
 import { SaveButton } from '@/components/forms/save-button';
 import { TextField } from '@/components/forms/text-field';
@@ -118,6 +119,27 @@ function FieldForm({ farm, field, previousField, onAddAnother }: FieldFormProps)
         </>
       }
     >
+      {/* Side by side, so that both inputs and both buttons fit above the keyboard. */}
+      <FieldRow minColumnWidth={130}>
+        <TextField
+          control={control}
+          name="name"
+          label={t('farms.field.name')}
+          hint={isDuplicateName ? t('farms.field.duplicateName') : undefined}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus={!field && proposedName === ''}
+        />
+        <NumberField
+          control={control}
+          name="hectares"
+          label={t('terms.figures.hectares')}
+          unit={t('terms.units.hectare')}
+          limits={limits.Field.hectares}
+          autoFocus={proposedName !== ''}
+          returnKeyType="done"
+        />
+      </FieldRow>
       {previousField && (
         <Notice
           tone="primary"
@@ -127,24 +149,6 @@ function FieldForm({ farm, field, previousField, onAddAnother }: FieldFormProps)
           })}
         />
       )}
-      <TextField
-        control={control}
-        name="name"
-        label={t('farms.field.name')}
-        hint={isDuplicateName ? t('farms.field.duplicateName') : undefined}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus={!field && proposedName === ''}
-      />
-      <NumberField
-        control={control}
-        name="hectares"
-        label={t('terms.figures.hectares')}
-        unit={t('terms.units.hectare')}
-        limits={limits.Field.hectares}
-        autoFocus={proposedName !== ''}
-        returnKeyType="done"
-      />
     </Sheet>
   );
 }

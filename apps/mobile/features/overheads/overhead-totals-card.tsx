@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/amount';
 import { GradientCard } from '@/components/gradient-card';
+import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import type { Portfolio } from '@/domain/portfolio';
+import { describeShortfall } from '@/features/scenarios/outcome-labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -11,7 +13,9 @@ import { spacing } from '@/theme/tokens';
 export function OverheadTotalsCard({ portfolio }: { portfolio: Portfolio }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatRand } = useFormatter();
+  const formatter = useFormatter();
+  const { formatRand } = formatter;
+  const shortfall = describeShortfall(portfolio, t, formatter);
   const { profit, overheadTotal, profitAfterOverheads, incompletePlanCount } = portfolio;
   const operands = [
     { label: t('terms.figures.projectedProfit'), amount: profit, testID: 'profit-before-overheads' },
@@ -44,6 +48,11 @@ export function OverheadTotalsCard({ portfolio }: { portfolio: Portfolio }) {
           </View>
         ))}
       </View>
+      {shortfall && (
+        <View style={styles.shortfall}>
+          <Notice tone="warning" title={t('dashboard.beforeOverheads')} message={shortfall} />
+        </View>
+      )}
     </GradientCard>
   );
 }
@@ -57,5 +66,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderTopWidth: 1,
   },
+  shortfall: { marginTop: spacing.md },
   operand: { flexGrow: 1 },
 });

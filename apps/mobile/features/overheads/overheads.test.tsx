@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildBaseCase, buildOverheadCost, type RecordLists } from '@/test/factories';
+import { buildBaseCase, buildContract, buildOverheadCost, type RecordLists } from '@/test/factories';
 import { renderApp } from '@/test/render-app';
 import { fillInput, pressButton } from '@/test/user-actions';
 
@@ -34,6 +34,12 @@ it('shows no profit while no plan is complete', async () => {
   await renderOverheads({ budget: [], overheadCost: [buildOverheadCost()] });
 
   expect(screen.getByTestId('overheads-net-profit')).toHaveTextContent('—');
+});
+
+it('marks contracted tonnes that the harvest does not cover', async () => {
+  await renderOverheads({ contract: [buildContract({ tonnes: 700 })], overheadCost: [buildOverheadCost()] });
+
+  expect(screen.getByText(/100\.0 t/)).toBeOnTheScreen();
 });
 
 it('restores a deleted overhead with Undo', async () => {

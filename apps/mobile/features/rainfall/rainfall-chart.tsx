@@ -21,7 +21,8 @@ export function RainfallChart({ seasonLabel, comparison }: { seasonLabel: string
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const { formatDecimal, formatLongMonth, formatMillimetres, formatMonthName } = useFormatter();
-  const { months, hasPreviousRainfall, previousSeason } = comparison;
+  const { months, previousTotalMm, previousSeason } = comparison;
+  const hasPreviousRainfall = previousTotalMm > 0;
   const previousLabel = previousSeason?.label ?? t('rainfall.chart.yearBefore');
   const maxMm = Math.max(...months.flatMap(({ mm, previousMm }) => [mm, previousMm]));
   const getBarHeight = (mm: number) => (mm === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (mm / maxMm) * MAX_BAR_HEIGHT));
@@ -80,6 +81,11 @@ export function RainfallChart({ seasonLabel, comparison }: { seasonLabel: string
           ))}
         </ScrollView>
       </View>
+      {hasPreviousRainfall && (
+        <Text variant="caption" color="onSurfaceVariant">
+          {t('rainfall.chart.previousTotal', { season: previousLabel, amount: formatMillimetres(previousTotalMm) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -110,6 +110,9 @@ function RainfallForm({ defaultFarm, observation }: { defaultFarm?: Farm; observ
         name="note"
         label={t('rainfall.editor.note')}
         placeholder={t('common.optional')}
+        // The list shortens a long note, so this is where it is read in full.
+        multiline={!!observation?.note}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
     </Sheet>

@@ -79,7 +79,7 @@ export function RainfallHistory({
           })}
         />
       )}
-      {season && comparison && (!isEmpty || comparison.hasPreviousRainfall) && (
+      {season && comparison && (!isEmpty || comparison.previousTotalMm > 0) && (
         <RainfallChart seasonLabel={season.label} comparison={comparison} />
       )}
       {season && isEmpty && (

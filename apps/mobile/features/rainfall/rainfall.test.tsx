@@ -56,6 +56,7 @@ describe('history', () => {
     await renderHistory(buildSampleRecords());
 
     expect(screen.getByRole('img', { name: /December 2026: 112 mm, against 97 mm \(2025\/26\)/ })).toBeOnTheScreen();
+    expect(screen.getByText('2025/26: 480 mm in total')).toBeOnTheScreen();
   });
 
   it('shows an earlier season without changing the active one', async () => {
@@ -191,7 +192,7 @@ describe('editor', () => {
 
   it.each([
     ['501', 'Enter 0 to 500'],
-    ['20,1', 'This makes 500.1 mm for the day. The most is 500 mm.'],
+    ['20,1', 'This makes 500.1 mm for the day. The limit is 500 mm.'],
     ['20', '20 mm saved'],
   ])('answers %s mm on a day of 480 mm with "%s"', async (text, expected) => {
     await renderEditor({ rainfall: buildObservations([TODAY, 480]) });

@@ -43,7 +43,7 @@ function SeasonForm({ season }: { season?: Season }) {
       recordType: 'season',
       id,
       title: t('seasons.editor.deleteTitle', { label }),
-      message: `${removal} ${t('seasons.editor.rainfallStays')}`,
+      message: `${removal}\n\n${t('seasons.editor.rainfallStays')}`,
       deletedMessage: t('seasons.editor.deleted'),
       onConfirmed: closeEditor,
     });

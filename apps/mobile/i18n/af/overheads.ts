@@ -2,7 +2,7 @@ import type { Translations } from '../translations';
 
 export const overheads: Translations['overheads'] = {
   title: 'Oorhoofse koste',
-  add: 'Voeg oorhoofse koste by',
+  add: 'Voeg koste by',
   total: 'Totale oorhoofse koste',
   noCompletePlan: 'Wys sodra ’n gewasplan ’n begroting en ’n prys het',
   excludedPlans_one: 'Sonder {{count}} onvolledige plan',

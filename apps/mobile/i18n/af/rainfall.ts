@@ -23,6 +23,7 @@ export const rainfall: Translations['rainfall'] = {
   chart: {
     title: 'Per maand',
     yearBefore: 'Vorige jaar',
+    previousTotal: '{{season}}: altesaam {{amount}}',
     description: 'Reënval per maand in {{season}}. {{months}}',
     month: '{{month}}: {{amount}}.',
     comparedMonth: '{{month}}: {{amount}}, teenoor {{previousAmount}} ({{previousSeason}}).',
@@ -35,7 +36,7 @@ export const rainfall: Translations['rainfall'] = {
     defaultFarmName: 'My plaas',
     newFarmHint: 'Reën word per plaas gehou, so dit voeg ook jou eerste plaas by.',
     futureDate: 'Kies vandag of ’n vroeër datum',
-    overDailyLimit: 'Dit maak {{total}} vir die dag. Die meeste is {{limit}}.',
+    overDailyLimit: 'Dit maak {{total}} vir die dag. Die perk is {{limit}}.',
     existing_one: '{{amount}} is reeds vir hierdie dag aangeteken. Hierdie meting kom daarby.',
     existing_other: '{{amount}} is reeds vir hierdie dag aangeteken, in {{count}} metings. Hierdie een kom daarby.',
     saved: '{{amount}} gestoor',

@@ -21,6 +21,7 @@ export const rainfall = {
   chart: {
     title: 'By month',
     yearBefore: 'Year before',
+    previousTotal: '{{season}}: {{amount}} in total',
     description: 'Rainfall by month in {{season}}. {{months}}',
     month: '{{month}}: {{amount}}.',
     comparedMonth: '{{month}}: {{amount}}, against {{previousAmount}} ({{previousSeason}}).',
@@ -33,7 +34,7 @@ export const rainfall = {
     defaultFarmName: 'My farm',
     newFarmHint: 'Rain is kept per farm, so this also adds your first farm.',
     futureDate: 'Choose today or an earlier date',
-    overDailyLimit: 'This makes {{total}} for the day. The most is {{limit}}.',
+    overDailyLimit: 'This makes {{total}} for the day. The limit is {{limit}}.',
     existing_one: '{{amount}} is already recorded for this day. This reading adds to it.',
     existing_other: '{{amount}} is already recorded for this day, in {{count}} readings. This one adds to it.',
     saved: '{{amount}} saved',
