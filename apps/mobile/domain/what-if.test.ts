@@ -23,6 +23,15 @@ it.each([
   expect(calculateWhatIf([buildPlanSummary()], changes).profit?.toFixed(2)).toBe(expectedProfit);
 });
 
+it('rounds each plan to the cent before adding, as the portfolio does', () => {
+  const records = { plan: buildCropPlan({ hectares: 1.5 }), budget: buildBudget({ combinedPerHa: 100.01 }) };
+
+  const result = calculateWhatIf([buildPlanSummary(records), buildPlanSummary(records)], NO_CHANGES);
+
+  expect(result.profit?.toFixed(2)).toBe('71699.96');
+  expect(result.profitDifference?.toNumber()).toBe(0);
+});
+
 it('leaves contracted tonnes at their locked price', () => {
   const { profitDifference } = calculateWhatIf([buildPlanSummary({ contracts: buildAllocations(200) })], {
     pricePercent: -10,

@@ -4,15 +4,15 @@ import { Notice } from '@/components/notice';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { describeMissingInput, getPlanName, joinDetails } from '@/i18n/labels';
 
-const MAX_LISTED_REASON_COUNT = 2;
-
 export function IncompletePlanNotice({ summary: { plan, projection } }: { summary: PlanSummary }) {
   const { t } = useTranslation();
-  const reasons = projection.missingInputs.map((missingInput) => describeMissingInput(missingInput, t));
+  const [firstReason = '', ...otherReasons] = projection.missingInputs.map((missingInput) =>
+    describeMissingInput(missingInput, t),
+  );
   const message =
-    reasons.length > MAX_LISTED_REASON_COUNT
-      ? t('dashboard.moreMissing', { firstReason: reasons[0], remainingCount: reasons.length - 1 })
-      : joinDetails(...reasons);
+    otherReasons.length > 1
+      ? t('dashboard.moreMissing', { firstReason, remainingCount: otherReasons.length })
+      : joinDetails(firstReason, ...otherReasons);
   return (
     <Notice
       tone="warning"

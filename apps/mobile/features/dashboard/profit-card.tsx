@@ -22,7 +22,7 @@ export function ProfitCard({ portfolio }: { portfolio: Portfolio }) {
   const shortfall = describeShortfall(portfolio, t, formatter);
 
   return (
-    <GradientCard gradient={profit?.lt(0) ? 'loss' : 'profit'} testID="dashboard-totals">
+    <GradientCard gradient={profit?.lt(0) ? 'loss' : 'profit'}>
       <Text variant="label" color="onGradient">
         {t('terms.figures.projectedProfit')}
       </Text>
