@@ -25,7 +25,7 @@ export function CopyOntoNotice({ plan }: { plan: CropPlan }) {
       tone="info"
       icon={ClipboardPaste}
       title={t('budget.copyOfferTitle', { count })}
-      message={t('budget.copyOfferMessage', { count })}
+      message={t('budget.copyOfferMessage')}
       onPress={() => openBudgetCopy(plan.id, 'onto')}
     />
   );

@@ -110,7 +110,7 @@ describe('cost lines', () => {
     await fillInput('Unit price', '11000');
     await selectOption('Priced per', 'tonne');
 
-    expect(screen.getByText('R2 750.00/ha')).toBeOnTheScreen();
+    expect(screen.getByText('This cost R2 750.00/ha')).toBeOnTheScreen();
   });
 
   it('requires the size of a bag of kernels', async () => {

@@ -22,10 +22,12 @@ export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInp
 
   function handleEntryChange(newEntry: CostLine['entry']) {
     clearErrors();
+    const interestLabel = t('budget.line.entries.interest');
+    if (getValues('label') === interestLabel && entry === 'interest') setValue('label', '');
     if (newEntry !== 'interest') return;
     // Interest belongs to no input category, so it must not keep the proposed one.
     setValue('category', 'other');
-    if (getValues('label') === '') setValue('label', t('budget.line.entries.interest'));
+    if (getValues('label') === '') setValue('label', interestLabel);
   }
 
   return (

@@ -21,10 +21,11 @@ export function CostLinePreview({ summary, line, schema }: CostLinePreviewProps)
   const otherLines = summary.costLines.filter(({ id }) => id !== line.id);
   const costLines = values ? [...otherLines, toCostLine(values, line)] : otherLines;
   const { costPerHa, lineCosts } = calculateProjection({ ...summary, budget: { mode: 'itemised' }, costLines });
+  const lineCost = lineCosts.find(({ costLine }) => costLine.id === line.id);
   return (
     <PreviewRow
       caption={t('budget.line.budgetPreview', { amount: formatRandPerHectare(costPerHa) })}
-      value={formatRandPerHectare(lineCosts.find(({ costLine }) => costLine.id === line.id)?.costPerHa)}
+      value={t('budget.line.linePreview', { amount: formatRandPerHectare(lineCost?.costPerHa) })}
     />
   );
 }

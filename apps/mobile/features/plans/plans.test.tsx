@@ -148,6 +148,19 @@ describe('editing a plan', () => {
     expect(api.getRecords('cropPlan')).toMatchObject([{ hectares: 90, ...MARKET_PRICE }]);
   });
 
+  it('records the contract month of a price worked out from a quote', async () => {
+    const records = buildBaseCase({ cropPlan: [buildCropPlan({ siloId: 'bothaville' })] });
+    const { api } = await renderApp({ records, path: EDIT_PATH });
+
+    await pressButton('Work it out from SAFEX');
+    await pressButton('Use this price');
+    await pressButton('Save crop plan');
+
+    expect(api.getRecords('cropPlan')).toMatchObject([
+      { planPrice: 3850, planPriceSource: 'market', planPriceContractMonth: '2027-07' },
+    ]);
+  });
+
   it('names every invalid value at once', async () => {
     await renderApp({ records: buildBaseCase(), path: EDIT_PATH });
 

@@ -22,8 +22,7 @@ export const budget = {
   copyFromPlan: 'Copy from another plan',
   copyOfferTitle_one: 'Use this budget for {{count}} more plan',
   copyOfferTitle_other: 'Use this budget for {{count}} more plans',
-  copyOfferMessage_one: 'It has the same crop and no budget yet.',
-  copyOfferMessage_other: 'They have the same crop and no budget yet.',
+  copyOfferMessage: 'Same crop, no budget yet',
   usualCosts: {
     herbicide: 'Herbicide',
     insecticide: 'Insecticide and fungicide',
@@ -80,6 +79,7 @@ export const budget = {
     addToPriceList: 'Add to the input price list',
     addToPriceListDescription: 'Change it there later for every plan that uses it',
     duplicatePriceName: 'The price list already has “{{name}}”. Pick it under “Price from”, or use another name.',
+    linePreview: 'This cost {{amount}}',
     budgetPreview: 'Budget {{amount}}',
     saveAndNext: 'Save and go to next',
     saveAndAdd: 'Save and add another',
