@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/section-header';
 import { LegendDot, StackedBar } from '@/components/stacked-bar';
 import { Text } from '@/components/text';
 import type { CostBreakdownItem } from '@/domain/cost-breakdown';
-import { getCostLineName } from '@/i18n/labels';
+import { getCategoryCostName } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { costCategoryColors } from '@/theme/subject-colors';
 import { useAppTheme } from '@/theme/theme';
@@ -19,14 +19,12 @@ export function CostBreakdownSection({ items }: { items: CostBreakdownItem[] }) 
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatRand, formatPercent } = useFormatter();
-  const segments = items.map(({ key, category, label, amount, percent }) => ({
-    key,
-    amount,
-    value: percent?.toNumber() ?? 0,
-    percentText: formatPercent(percent),
-    name:
-      category === 'combined' ? t('dashboard.costs.combined') : getCostLineName({ category, label: label ?? '' }, t),
-    color: category === 'combined' ? colors.chartComparison : costCategoryColors[category],
+  const segments = items.map((item) => ({
+    ...item,
+    name: getCategoryCostName(item, t),
+    value: item.percent?.toNumber() ?? 0,
+    percentText: formatPercent(item.percent),
+    color: item.category === 'combined' ? colors.chartComparison : costCategoryColors[item.category],
   }));
   const { visibleItems, toggleAction } = useCollapsedList(segments, COLLAPSED_ROW_COUNT);
   if (items.length === 0) return null;

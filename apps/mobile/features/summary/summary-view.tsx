@@ -122,6 +122,6 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  matrixFooter: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  note: { flex: 1 },
+  matrixFooter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  note: { flexGrow: 1, flexBasis: '35%' },
 });
