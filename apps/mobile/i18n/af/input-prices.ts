@@ -1,3 +1,34 @@
 import type { Translations } from '../translations';
 
-export const inputPrices: Translations['inputPrices'] = {};
+export const inputPrices: Translations['inputPrices'] = {
+  title: 'Insetpryse',
+  add: 'Voeg insetprys by',
+  orderTotal: 'Totaal om te bestel',
+  orderTotalCaption: 'Vir die koste wat dié lys gebruik, sonder BTW',
+  unused: 'Nog in geen begroting nie',
+  usageHint: 'Om ’n prys te gebruik, voeg ’n “Hoeveelheid × prys”-koste by ’n begroting en kies dit onder “Prys van”.',
+  emptyTitle: 'Een prys vir elke plan',
+  emptyMessage: 'Lys diesel, kunsmis en saad een keer. Skuif ’n prys, verander jy dit hier en jou begrotings volg.',
+  noSeasonMessage: 'Insetpryse word per seisoen gehou. Voeg eers ’n seisoen by.',
+  editor: {
+    newTitle: 'Nuwe insetprys',
+    editTitle: 'Wysig insetprys',
+    namePlaceholder: 'Diesel, ureum, mieliesaad…',
+    duplicateName: 'Dié seisoen se lys het reeds dié naam',
+    price: 'Prys',
+    priceHint: 'Sonder BTW',
+    fixedUnit: 'Die eenheid bly {{unit}}, want begrotings gee hul hoeveelhede daarin.',
+    linkLines_one: 'Gebruik vir {{count}} koste-item wat pas',
+    linkLines_other: 'Gebruik vir {{count}} koste-items wat pas',
+    linkLinesDescription: 'Dieselfde naam en eenheid, maar nog nie op dié lys nie',
+    previewTitle: 'Uitwerking op wins',
+    previewCaption: 'Net {{season}} verander.',
+    saved: '{{name}} gestoor',
+    delete: 'Skrap insetprys',
+    deleteTitle: 'Skrap {{name}}?',
+    deleteMessage_zero: 'Geen begroting gebruik dié prys nie.',
+    deleteMessage_one: '{{count}} koste-item hou die laaste prys, {{price}}. Jou wins bly dieselfde.',
+    deleteMessage_other: '{{count}} koste-items hou die laaste prys, {{price}}. Jou wins bly dieselfde.',
+    deleted: 'Insetprys geskrap',
+  },
+};

@@ -1,0 +1,1 @@
+export { ChangeCropPlansScreen as default } from '@/features/reuse/change-crop-plans-screen';

@@ -1,0 +1,1 @@
+export { CopyBudgetScreen as default } from '@/features/reuse/copy-budget/copy-budget-screen';

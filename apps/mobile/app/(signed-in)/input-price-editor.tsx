@@ -1,0 +1,1 @@
+export { InputPriceEditorScreen as default } from '@/features/input-prices/input-price-editor-screen';

@@ -1,0 +1,1 @@
+export { InputPricesScreen as default } from '@/features/input-prices/input-prices-screen';

@@ -1,0 +1,1 @@
+export { StartSeasonScreen as default } from '@/features/reuse/start-season/start-season-screen';
