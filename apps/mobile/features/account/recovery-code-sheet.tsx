@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +46,8 @@ function RecoveryCodeForm({ onCreated }: { onCreated: (recoveryCode: string) => 
       dispatch(accountUpdated({ hasRecoveryCode: true }));
     },
   });
+  // Closing during the request would replace the old code with one that is never shown.
+  usePreventRemove(submitButtonProps.isSaving, () => undefined);
   return (
     <Sheet title={t('account.recoveryCode.title')} footer={<SaveButton {...submitButtonProps} />}>
       <Text color="onSurfaceVariant">{t('account.recoveryCode.message')}</Text>

@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 import { buildBaseCase, buildId, buildRainfall, buildSettings, OWNER_ID, SEASON_ID } from '@/test/factories';
 import { OWNER_CREDENTIALS } from '@/test/fakes/fake-accounts';
 import { createFakeApi } from '@/test/fakes/fake-api';
-import { renderApp } from '@/test/render-app';
+import { advanceTime, renderApp } from '@/test/render-app';
 import { fillInput, pressButton, pressTab } from '@/test/user-actions';
 
 const SETTINGS = { records: buildBaseCase(), path: '/settings' };
@@ -56,8 +56,8 @@ describe('change password', () => {
 });
 
 describe('recovery code', () => {
-  async function createRecoveryCode() {
-    const app = await renderApp(SETTINGS);
+  async function createRecoveryCode(api = createFakeApi()) {
+    const app = await renderApp({ ...SETTINGS, api });
     await pressButton(/^Create a recovery code/);
     await fillInput('Current password', OWNER_CREDENTIALS.password);
     await pressButton('Create code');
@@ -72,6 +72,18 @@ describe('recovery code', () => {
 
     expect(screen.getByText('ABCD-EFGH-JKMN-PQRS')).toHaveProp('selectable', true);
     expect(share).toHaveBeenCalledWith({ message: 'Siloplan recovery code: ABCD-EFGH-JKMN-PQRS' });
+  });
+
+  it('cannot be lost by closing the sheet during the request', async () => {
+    const api = createFakeApi();
+    const { releaseResponse } = api.stallResponse('POST /account/recovery-code');
+    await createRecoveryCode(api);
+
+    await pressButton('Close');
+    releaseResponse();
+    await advanceTime();
+
+    expect(screen.getByText('ABCD-EFGH-JKMN-PQRS')).toBeOnTheScreen();
   });
 
   it('is shown once and never stored', async () => {

@@ -74,7 +74,7 @@ export function getEditorHref({ recordType, record }: RecordChange): string {
     case 'field':
       return `/field-editor?farmId=${record.farmId}&fieldId=${record.id}`;
     case 'farmInputPrice':
-      return '/input-prices';
+      return `/input-price-editor?inputPriceId=${record.id}`;
     case 'overheadCost':
       return `/overhead-editor?seasonId=${record.seasonId}&overheadId=${record.id}`;
     case 'cropPlan':

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { FieldError } from '@/api/types';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { FieldRow } from '@/components/forms/field-layout';
 import { useConfirmation } from '@/components/overlays/confirmation';
 import { Text } from '@/components/text';
 import { useSession } from '@/features/session/session-context';
@@ -54,10 +54,14 @@ export function RejectedEditCard({ edit, context }: { edit: RejectedEdit; contex
       {!record.deleted && (
         <Button variant="tonal" label={t('common.edit')} onPress={() => router.navigate(getEditorHref(edit))} />
       )}
-      <FieldRow minColumnWidth={110}>
+      <View style={styles.secondaryActions}>
         <Button variant="text" label={t('common.retry')} onPress={retryEdit} />
         <Button variant="destructiveText" label={t('sync.rejected.discard')} onPress={confirmDiscard} />
-      </FieldRow>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginVertical: -6 },
+});

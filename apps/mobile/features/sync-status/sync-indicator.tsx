@@ -15,7 +15,9 @@ export function SyncIndicator({ prefix }: { prefix?: string }) {
   const { status, label, inlineLabel, icon: Icon } = useSyncStatus();
   const needsAttention = status === 'needsAttention';
   const color = needsAttention ? 'onWarningContainer' : 'onSurfaceVariant';
-  const text = prefix ? joinDetails(prefix, inlineLabel) : label;
+  // The other two labels need the whole line.
+  const isRoutine = status === 'synced' || status === 'syncing';
+  const text = prefix && isRoutine ? joinDetails(prefix, inlineLabel) : label;
   return (
     <Touchable
       aria-label={`${t('sync.title')}: ${text}`}

@@ -49,7 +49,7 @@ describe('the indicator', () => {
     const { api } = await renderApp(FIELD_EDITOR);
     api.setOffline(true);
     await saveHectares('120');
-    expect(getIndicator()).toHaveTextContent(/offline, 1 waiting$/);
+    expect(getIndicator()).toHaveTextContent(/Offline, 1 waiting$/);
 
     await pressButton(INDICATOR_NAME);
     api.setOffline(false);
@@ -79,7 +79,7 @@ describe('a rejected edit', () => {
     app.api.setValidator(() => [{ field: 'hectares', code: 'too_big', message: 'Too big' }]);
     await saveHectares('120');
     app.api.setValidator(() => []);
-    await pressButton(/needs attention$/);
+    await pressButton(/Needs attention$/);
     return app;
   }
 
@@ -124,7 +124,7 @@ describe('a replaced edit', () => {
     api.seedRecords({ field: [buildField({ hectares: 90, updatedAt: '2027-01-09T08:46:00.000Z' })] });
     api.setOffline(false);
     await triggerSync();
-    await pressButton(/needs attention$/);
+    await pressButton(/Needs attention$/);
     expect(screen.getByTestId('replaced-edit')).toHaveTextContent(/HectaresMine120 haTheirs \(in use\)90 ha/);
 
     await pressButton(buttonName);
@@ -144,7 +144,7 @@ describe('duplicates', () => {
   ])('need attention: %s', async (expectedText, records) => {
     await renderApp({ records: buildBaseCase(records) });
 
-    await pressButton(/needs attention$/);
+    await pressButton(/Needs attention$/);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

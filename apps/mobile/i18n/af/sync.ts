@@ -4,7 +4,7 @@ export const sync: Translations['sync'] = {
   title: 'Sinchronisering',
   syncNow: 'Sinchroniseer nou',
   lastSynced: 'Laas bygewerk',
-  unsyncedChanges: 'Veranderinge wat wag',
+  unsyncedChanges: 'Nog te stuur',
   offlineChangesSynced: 'Jou vanlyn veranderinge is gesinchroniseer',
   indicator: {
     synced: 'bygewerk',
@@ -50,7 +50,7 @@ export const sync: Translations['sync'] = {
     title: 'Op ’n ander foon verander',
     message: '’n Latere verandering van ’n ander foon het joune vervang. Kies watter een jy wil hou.',
     local: 'Myne',
-    remote: 'Hulle s’n (geld nou)',
+    remote: 'Hulle s’n (tans)',
     identical: 'Albei weergawes is nou dieselfde.',
     restore: 'Herstel myne',
     dismiss: 'Hou hulle s’n',

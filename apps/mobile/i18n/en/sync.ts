@@ -16,7 +16,7 @@ export const sync = {
     synced: { title: 'Everything is synced', message: 'Your records are on this phone and safe in your account.' },
     syncing: { title: 'Syncing', message: 'You can keep working in the meantime.' },
     offline: { title: 'Working offline', message: 'What you save stays on this phone and syncs by itself later.' },
-    needsAttention: { title: 'Needs your attention', message: 'Nothing has been lost. See what to do below.' },
+    needsAttention: { title: 'Needs your attention', message: 'Nothing has been lost. The details are below.' },
   },
   storageWriteFailed: 'This phone could not store your latest changes. Free up some space, then tap Sync now.',
   firstSync: {
