@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildBaseCase, PLAN_ID } from '@/test/factories';
 import { openApp, openAppWithRecords } from './support/account';
 import { fillInput, getInput, getText, pressButton, pressTab, selectOption } from './support/actions';
+import { openSecondPhone } from './support/session';
 
 /** BFAP, Grain SA and VKB: Eastern Free State dryland maize, 2021/22, at 5.5 t/ha and a farm price of R2 667/t. */
 const PUBLISHED_COST_LINES = [
@@ -31,13 +32,6 @@ async function openQuantityLine(page: Page) {
   await pressTab(page, 'Itemised');
   await pressButton(page, 'Add cost');
   await page.getByRole('radio', { name: 'Quantity × price' }).click();
-}
-
-async function submitCredentials(page: Page, email: string, buttonName: string) {
-  await expect(page.getByRole('button', { name: buttonName, exact: true })).toBeVisible();
-  await fillInput(page, 'Email', email);
-  await fillInput(page, 'Password', 'mielies-en-sojabone');
-  await pressButton(page, buttonName);
 }
 
 test('acceptance check 2: 100 ha at 6 t/ha, R4 000/t and R18 000/ha make R600 000', async ({ page }) => {
@@ -78,13 +72,16 @@ test('acceptance check 4: a line without a unit price puts the plan under Incomp
 
 test('a new farmer enters a published budget and sees its margin on two phones', async ({ page, browser }) => {
   test.slow();
-  const email = `farmer-${randomUUID().slice(0, 8)}@example.com`;
+  const credentials = { email: `farmer-${randomUUID().slice(0, 8)}@example.com`, password: 'mielies-en-sojabone' };
   // The printed margin, from unrounded inputs, is R5 214/ha.
   const expectedProfit = 'R521 350.00';
 
   await openApp(page);
   await pressButton(page, 'Create an account');
-  await submitCredentials(page, email, 'Create account');
+  await page.getByRole('button', { name: 'Create account', exact: true }).waitFor();
+  await fillInput(page, 'Email', credentials.email);
+  await fillInput(page, 'Password', credentials.password);
+  await pressButton(page, 'Create account');
   await fillInput(page, 'Farm name', 'Rietfontein');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Add your first crop plan');
@@ -108,10 +105,7 @@ test('a new farmer enters a published budget and sees its margin on two phones',
   await expect(page.getByTestId('dashboard-profit')).toHaveText(expectedProfit);
   await expect(getText(page, 'All farms · synced')).toBeVisible();
 
-  const secondContext = await browser.newContext();
-  const secondPage = await secondContext.newPage();
-  await openApp(secondPage);
-  await submitCredentials(secondPage, email, 'Sign in');
+  const secondPage = await openSecondPhone(browser, credentials);
   await expect(secondPage.getByTestId('dashboard-profit')).toHaveText(expectedProfit);
-  await secondContext.close();
+  await secondPage.close();
 });

@@ -11,6 +11,8 @@ interface CostAmountFieldProps {
   isLast?: boolean;
 }
 
+const LAST_INPUT_PROPS = { returnKeyType: 'done' } as const;
+
 export function CostAmountField({ name, unit, isLast }: CostAmountFieldProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<CostLineValues>();
@@ -21,7 +23,7 @@ export function CostAmountField({ name, unit, isLast }: CostAmountFieldProps) {
       label={t(`budget.line.fields.${name}`)}
       unit={unit}
       limits={limits.CostLine[name]}
-      {...(isLast && { returnKeyType: 'done' })}
+      {...(isLast && LAST_INPUT_PROPS)}
     />
   );
 }

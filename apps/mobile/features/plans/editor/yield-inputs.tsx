@@ -51,11 +51,13 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
     );
   }
 
+  const pessimisticInput = renderDerivableYield('yieldPessimistic');
+  const optimisticInput = renderDerivableYield('yieldOptimistic');
   return (
     <Card>
       <SectionHeader title={t('terms.figures.yield')} caption={t('terms.units.tonnesPerHectare')} />
       <FieldRow minColumnWidth={74}>
-        {renderDerivableYield('yieldPessimistic')}
+        {pessimisticInput}
         <NumberField
           control={control}
           name="yields.yieldExpected"
@@ -64,7 +66,7 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
           onChangeText={deriveYields}
           onSubmitEditing={() => setFocus('planPrice')}
         />
-        {renderDerivableYield('yieldOptimistic')}
+        {optimisticInput}
       </FieldRow>
       {!plan && <FieldMessage hint={t('plans.editor.yieldFollows')} />}
     </Card>
