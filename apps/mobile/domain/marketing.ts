@@ -4,6 +4,7 @@ import { groupBy, sortByKey } from './collections';
 import { CROPS } from './crop';
 import { roundToCent, sumBy } from './decimal';
 import type { Outcome } from './outcome';
+import type { Projection } from './projection';
 import { calculateShortfall, type ContractedTonnes } from './sales';
 
 export interface CommodityQuotes {
@@ -27,6 +28,13 @@ export function groupQuotesByCommodity(quotes: readonly Quote[], plannedCrops: r
 /** Subtracts the break-even price as displayed, so the three amounts on screen add up. */
 export function calculateBreakEvenMargin(pocketPrice: Big, breakEvenPrice: Big): Big {
   return pocketPrice.minus(roundToCent(breakEvenPrice));
+}
+
+/** Whether the contracts, with the unsold tonnes at `pocketPrice`, cover the plan's direct costs. */
+export function isCostCoveredAtPrice(pocketPrice: Big, projection: Projection): boolean {
+  if (projection.isCostCoveredByContracts) return true;
+  const requiredPrice = projection.averageLockedPrice ? projection.requiredUnsoldPrice : projection.breakEvenPrice;
+  return requiredPrice !== null && calculateBreakEvenMargin(pocketPrice, requiredPrice).gte(0);
 }
 
 /** Returns how far `tonnes` and `otherContracts` together exceed `productionTonnes`. */

@@ -2,7 +2,7 @@ import type Big from 'big.js';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/notice';
-import { calculateBreakEvenMargin } from '@/domain/marketing';
+import { calculateBreakEvenMargin, isCostCoveredAtPrice } from '@/domain/marketing';
 import type { Projection } from '@/domain/projection';
 import { useFormatter } from '@/i18n/use-formatter';
 
@@ -16,6 +16,9 @@ export function BreakEvenNotice({ pocketPrice, projection }: { pocketPrice: Big;
 
   const margin = calculateBreakEvenMargin(pocketPrice, breakEvenPrice);
   const isBelowBreakEven = margin.lt(0);
+  const marginTone = isBelowBreakEven ? 'error' : 'primary';
+  // Contracts can cover the costs below break-even, or leave a loss above it.
+  const tone = isCostCoveredAtPrice(pocketPrice, projection) === isBelowBreakEven ? 'warning' : marginTone;
 
   function describeMargin(): string {
     if (margin.eq(0)) return t('market.plan.atBreakEven');
@@ -25,6 +28,7 @@ export function BreakEvenNotice({ pocketPrice, projection }: { pocketPrice: Big;
 
   function describeCostCoverage(): string {
     if (projection.isCostCoveredByContracts) return t('market.plan.coveredByContracts');
+    if (unsoldTonnes.eq(0)) return t('market.plan.soldBelowCosts');
     if (requiredUnsoldPrice) {
       const price = formatRandPerTonne(requiredUnsoldPrice);
       return t('market.plan.requiredUnsoldPrice', { tonnes: formatTonnes(unsoldTonnes), price });
@@ -32,12 +36,5 @@ export function BreakEvenNotice({ pocketPrice, projection }: { pocketPrice: Big;
     return isBelowBreakEven ? t('market.plan.missesCosts') : t('market.plan.coversCosts');
   }
 
-  return (
-    <Notice
-      tone={isBelowBreakEven ? 'error' : 'primary'}
-      icon={Scale}
-      title={describeMargin()}
-      message={describeCostCoverage()}
-    />
-  );
+  return <Notice tone={tone} icon={Scale} title={describeMargin()} message={describeCostCoverage()} />;
 }

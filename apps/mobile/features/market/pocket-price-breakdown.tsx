@@ -36,7 +36,11 @@ export function PocketPriceBreakdown({ calculation, breakEvenPrice }: PocketPric
     <RowCard>
       <ListRow
         title={quote?.isSample ? t('market.pocket.samplePrice') : t('market.pocket.safexPrice')}
-        subtitle={quote ? formatDateTime(quote.sourceTimestamp) : t('market.pocket.typedByYou')}
+        subtitle={
+          quote
+            ? formatDateTime(quote.sourceTimestamp)
+            : joinDetails(safexPrice !== null && t('market.pocket.typedByYou'))
+        }
         badge={quote && <DelayedBadge quote={quote} />}
         value={formatRand(safexPrice)}
       />

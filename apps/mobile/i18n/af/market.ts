@@ -73,6 +73,7 @@ export const market: Translations['market'] = {
     requiredUnsoldPrice:
       'Met jou kontrakte moet die onverkoopte {{tonnes}} minstens {{price}} haal om direkte koste te dek.',
     coveredByContracts: 'Jou kontrakte dek reeds die direkte koste.',
+    soldBelowCosts: 'Die hele oes is reeds verkoop, vir minder as die direkte koste.',
     noBreakEven: 'Voltooi hierdie plan se begroting om te sien of die prys jou koste dek.',
     beforeHarvest: '{{month}} is vóór hierdie plan se oes in {{harvestMonth}}; dit is dus die vorige oes se prys.',
     noHarvestQuote: 'Daar is nog nie ’n prys vir hierdie oes ({{harvestMonth}} of later) nie.',

@@ -70,6 +70,7 @@ export const market = {
     missesCosts: 'This price does not cover the plan’s direct costs.',
     requiredUnsoldPrice: 'With your contracts, the unsold {{tonnes}} must fetch {{price}} to cover direct costs.',
     coveredByContracts: 'Your contracts already cover the direct costs.',
+    soldBelowCosts: 'The whole harvest is already sold, for less than its direct costs.',
     noBreakEven: 'Finish this plan’s budget to see whether this price covers your costs.',
     beforeHarvest: '{{month}} is before this plan’s harvest in {{harvestMonth}}, so it prices the previous crop.',
     noHarvestQuote: 'There is no price yet for this harvest ({{harvestMonth}} or later).',
