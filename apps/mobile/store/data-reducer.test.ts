@@ -111,6 +111,14 @@ describe('a pulled record', () => {
     expect(state.replacedEdits).toEqual({});
   });
 
+  it('replaces a tombstone with the same updatedAt, so that an undo restores the same fields on every phone', () => {
+    const tombstone = { ...earlierFarm, deleted: true };
+
+    const state = reduceActions(saveFarm(tombstone), pullFarm({ ...tombstone, name: 'Stored' }));
+
+    expect(state.records.farm[FARM_ID]?.name).toBe('Stored');
+  });
+
   it('of an unknown type is skipped', () => {
     const unknownChange = { recordType: 'livestock' as string, record: earlierFarm } as RecordChange;
 

@@ -8,7 +8,6 @@ const STAMPED_FIELDS = new Set(['ownerId', 'createdAt', 'updatedAt']);
 
 /** An absent optional field equals null. */
 function hasSameContent(left: Record<string, unknown>, right: Record<string, unknown>): boolean {
-  if (left.deleted && right.deleted) return true;
   return Object.keys({ ...left, ...right }).every(
     (field) => STAMPED_FIELDS.has(field) || (left[field] ?? null) === (right[field] ?? null),
   );
@@ -27,7 +26,8 @@ function mergeServerRecord(draft: DataDraft, recordType: RecordType, serverRecor
   const entry = draft.getOutboxEntry(reference);
   if (entry) {
     draft.removeOutboxEntry(reference);
-    if (entry.editedAtDeviceTimeMs !== null && !isSameContent) draft.setReplacedEdit(recordType, localRecord);
+    const isConflict = !isSameContent && !(localRecord.deleted && serverRecord.deleted);
+    if (isConflict && entry.editedAtDeviceTimeMs !== null) draft.setReplacedEdit(recordType, localRecord);
   }
   // The echo of a pushed record keeps the local object, so nothing is recalculated or stored again.
   if (serverLeadMs > 0 || !isSameContent) draft.setRecord(recordType, serverRecord);

@@ -1,4 +1,4 @@
-import { buildId, buildRainfall, OWNER_ID, PLAN_ID } from '@/test/factories';
+import { buildId, buildRainfall, PLAN_ID } from '@/test/factories';
 import { createFakeApi } from '@/test/fakes/fake-api';
 import { createFakeKeyValueStorage } from '@/test/fakes/fake-key-value-storage';
 import { createFakePhone, disposePhones, type FakePhone } from '@/test/fakes/fake-phone';

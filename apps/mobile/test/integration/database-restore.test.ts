@@ -3,16 +3,15 @@ import { buildBaseCase, buildContract, buildCropPlan, buildRainfall } from '@/te
 import { disposePhones } from '@/test/fakes/fake-phone';
 import { runOperatorCommand, startApi, type ApiProcess } from './api-process';
 import { createTestAccount } from './test-account';
-import { backUpDatabase, restoreDatabase, TEST_DATABASE_URL } from './test-database';
+import { backUpDatabase, getTestDatabaseUrl, restoreDatabase } from './test-database';
 
 // A restore affects every account, so this file has its own database and server.
-const databaseUrl = new URL(TEST_DATABASE_URL);
-databaseUrl.pathname += '_restore';
+const databaseUrl = getTestDatabaseUrl('_restore');
 
 let api: ApiProcess;
 
 beforeAll(async () => {
-  api = await startApi(databaseUrl.href);
+  api = await startApi(databaseUrl);
 });
 afterAll(async () => {
   await disposePhones();
@@ -24,12 +23,12 @@ it("regains today's records from the phones after a restore of yesterday's backu
   const phoneA = await account.addPhone();
   const phoneB = await account.addPhone();
   await phoneA.saveAndSync(buildBaseCase({ contract: [buildContract()] }));
-  const backup = await backUpDatabase(databaseUrl.href);
+  const backup = await backUpDatabase(databaseUrl);
   await phoneA.saveAndSync({ rainfall: [buildRainfall({ mm: 12 })], contract: [buildContract({ deleted: true })] });
   await phoneB.saveAndSync({ cropPlan: [buildCropPlan({ hectares: 120 })] });
 
-  await restoreDatabase(databaseUrl.href, backup);
-  await runOperatorCommand(databaseUrl.href, 'after-restore');
+  await restoreDatabase(databaseUrl, backup);
+  await runOperatorCommand(databaseUrl, 'after-restore');
   const newPhone = await account.addPhone();
   await phoneA.syncNow();
   expect(newPhone.getRecords('rainfall')).toEqual([]);

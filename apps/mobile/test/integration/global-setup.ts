@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { startApi, type ApiProcess } from './api-process';
-import { API_DIRECTORY, TEST_DATABASE_URL } from './test-database';
+import { API_DIRECTORY, getTestDatabaseUrl } from './test-database';
 
 declare global {
   var integrationApi: ApiProcess | undefined;
@@ -8,6 +8,6 @@ declare global {
 
 export default async function setUpIntegrationTests(): Promise<void> {
   execSync('npm run --silent build', { cwd: API_DIRECTORY, stdio: 'inherit' });
-  globalThis.integrationApi = await startApi(TEST_DATABASE_URL);
+  globalThis.integrationApi = await startApi(getTestDatabaseUrl('_sync'));
   process.env.INTEGRATION_API_URL = globalThis.integrationApi.apiBaseUrl;
 }

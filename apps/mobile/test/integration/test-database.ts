@@ -2,7 +2,13 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 export const API_DIRECTORY = path.resolve(__dirname, '../../../api');
-export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || 'mysql://root@127.0.0.1:3306/siloplan_test';
+
+/** Appends `nameSuffix` to the database of TEST_DATABASE_URL, in which the server's tests revoke every session. */
+export function getTestDatabaseUrl(nameSuffix: string): string {
+  const url = new URL(process.env.TEST_DATABASE_URL || 'mysql://root@127.0.0.1:3306/siloplan_test');
+  url.pathname += nameSuffix;
+  return url.href;
+}
 
 interface Connection {
   query<Row>(sql: string, values?: unknown[]): Promise<[Row[]]>;
