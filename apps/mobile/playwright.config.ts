@@ -20,7 +20,7 @@ export default defineConfig({
     timezoneId: 'Africa/Johannesburg',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-gpu'] },
+    launchOptions: { executablePath, args: ['--disable-gpu', '--font-render-hinting=none'] },
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },

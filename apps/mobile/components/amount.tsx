@@ -8,7 +8,7 @@ interface AmountProps extends Pick<TextProps, 'variant' | 'color' | 'align' | 't
   children: string;
 }
 
-const JUSTIFY_CONTENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+const FLEX_ALIGNMENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 /** A figure on one line. It scales down to the available width instead of wrapping or truncating. */
 export function Amount({ children, variant = 'bodyStrong', align = 'left', ...props }: AmountProps) {
@@ -24,9 +24,15 @@ export function Amount({ children, variant = 'bodyStrong', align = 'left', ...pr
   }
 
   return (
-    <View style={[styles.container, { justifyContent: JUSTIFY_CONTENT[align] }]}>
-      <View style={[styles.content, { width: naturalWidth }]} onLayout={handleLayout}>
-        <Text {...props} variant={variant} align={align} numberOfLines={1} style={{ fontSize: fontSize * scale }}>
+    <View style={[styles.container, { justifyContent: FLEX_ALIGNMENT[align] }]}>
+      <View style={[styles.content, { width: naturalWidth, alignItems: FLEX_ALIGNMENT[align] }]} onLayout={handleLayout}>
+        <Text
+          {...props}
+          variant={variant}
+          align={align}
+          numberOfLines={1}
+          style={[styles.text, { fontSize: fontSize * scale }]}
+        >
           {children}
         </Text>
       </View>
@@ -37,4 +43,6 @@ export function Amount({ children, variant = 'bodyStrong', align = 'left', ...pr
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   content: { flexShrink: 1 },
+  // Font hinting can widen a line beyond the estimate. It then overflows slightly instead of losing digits.
+  text: { width: '115%', maxWidth: '115%' },
 });
