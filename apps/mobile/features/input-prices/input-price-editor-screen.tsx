@@ -84,7 +84,7 @@ function InputPriceForm({ season, inputPrice }: { season: Season; inputPrice?: F
             />
             {!isUnitFixed && <UnitField />}
           </FieldRow>
-          <FieldRow>
+          <FieldRow minColumnWidth={130}>
             <NumberField
               control={control}
               name="price"

@@ -2,9 +2,9 @@ import { memo, useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RecordEdit, Season } from '@/api/records';
-import { Card, RowCard } from '@/components/card';
+import { RowCard } from '@/components/card';
 import { CheckboxRow } from '@/components/checkbox-row';
-import { ListRow } from '@/components/list-row';
+import { SectionHeader } from '@/components/section-header';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { PortfolioComparison } from '@/features/reuse/portfolio-comparison';
 import { selectPortfolioBySeason } from '@/store/selectors/portfolio';
@@ -40,21 +40,20 @@ export function InputPriceEffect({ season, editor }: { season: Season; editor: I
   }, [schema, values, linkedLineCount, buildEdits]);
   // The preview recalculates every plan that uses the price, so it renders after the keystroke.
   const deferredEdits = useDeferredValue(edits);
-  return deferredEdits && <EffectCard season={season} edits={deferredEdits} />;
+  return deferredEdits && <EffectPreview season={season} edits={deferredEdits} />;
 }
 
-const EffectCard = memo(function EffectCard({ season, edits }: { season: Season; edits: RecordEdit[] }) {
+const EffectPreview = memo(function EffectPreview({ season, edits }: { season: Season; edits: RecordEdit[] }) {
   const { t } = useTranslation();
   const records = useScreenSelector(selectRecordTables);
   const current = useScreenSelector((state) => selectPortfolioBySeason(state, season.id));
   return (
-    <Card>
-      <ListRow
-        isFlush
+    <>
+      <SectionHeader
         title={t('inputPrices.editor.previewTitle')}
-        subtitle={t('inputPrices.editor.previewCaption', { season: season.label })}
+        caption={t('inputPrices.editor.previewCaption', { season: season.label })}
       />
       <PortfolioComparison current={current} preview={previewPortfolio(records, season.id, edits)} />
-    </Card>
+    </>
   );
 });

@@ -24,6 +24,7 @@ function renderInputPrices(overrides?: factories.RecordLists) {
 it.each([
   [{ unit: 'l', packSize: 1, price: 22 }, 'R22.00/l · 1 planR165 000.007 500 l'],
   [{ unit: 'l', packSize: 20, price: 400 }, 'R400.00/20 l · 1 planR150 000.00375 × 20 l'],
+  [{ unit: 'bag', packSize: 1, price: 10 }, 'R10.00/bag · 1 planR75 000.007 500 bags'],
   [{ unit: 'kg', packSize: 1000, price: 11000 }, 'R11 000.00/t · 1 planR82 500.007.5 t'],
 ])('shows the quantity and rand to order of %j', async (pricing, expectedText) => {
   await renderInputPrices({ farmInputPrice: [factories.buildFarmInputPrice(pricing)] });
@@ -36,6 +37,7 @@ it('previews the profit at a new price, and updates the plans on save', async ()
   await pressButton(/Diesel/);
 
   await fillInput('Price', '24,50');
+  expect(screen.getByText('Profit falls by R18 750.00')).toBeOnTheScreen();
   expect(screen.getByTestId('comparison-table')).toHaveTextContent('R2 235 000.00R2 216 250.00', { exact: false });
   await pressButton('Save');
   await pressButton('Back');
@@ -48,7 +50,7 @@ it('offers no other unit for an entry that cost lines use', async () => {
 
   await pressButton(/Diesel/);
 
-  expect(screen.getByText(/^The unit stays l/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The unit \(l\) is fixed/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Unit: / })).toBeNull();
 });
 

@@ -33,12 +33,18 @@ export function InputTotalRow({ total: { inputPrice, planCount, quantity, cost }
   const { id, name, category, unit, packSize, price } = inputPrice;
   const isUsed = planCount > 0;
 
+  function describeQuantity(count: number): string {
+    const quantityText = formatDecimal(count);
+    if (unit === 'bag' || unit === 'unit')
+      return t(`inputPrices.quantities.${unit}`, { count, quantity: quantityText });
+    return `${quantityText} ${getUnitName(unit, t)}`;
+  }
+
   /** In the unit that the input is bought in: "160 t", "24 000 l" or "128 × 60 000 kernels". */
   function describeOrderQuantity(): string {
-    const packCount = formatDecimal(divide(quantity, packSize).round(3));
-    if (getPricedPer(unit, packSize) === 'tonne') return `${packCount} ${t('terms.units.t')}`;
-    const packText = packSize === 1 ? '' : ` × ${formatDecimal(packSize)}`;
-    return `${packCount}${packText} ${getUnitName(unit, t)}`;
+    const packCount = divide(quantity, packSize).round(3).toNumber();
+    if (getPricedPer(unit, packSize) === 'tonne') return `${formatDecimal(packCount)} ${t('terms.units.t')}`;
+    return packSize === 1 ? describeQuantity(packCount) : `${formatDecimal(packCount)} × ${describeQuantity(packSize)}`;
   }
 
   return (

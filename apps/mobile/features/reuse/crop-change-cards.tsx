@@ -83,7 +83,7 @@ function CropChangeCard({ group, index, isLast }: { group: EditableCropGroup; in
           formatHectares(sumBy(plans, ({ hectares }) => hectares)),
         )}
       />
-      <FieldRow minColumnWidth={140}>
+      <FieldRow minColumnWidth={130}>
         <NumberField
           {...getLabelProps(t('reuse.cropChanges.price'))}
           {...describePrices()}

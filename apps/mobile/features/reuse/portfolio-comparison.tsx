@@ -1,5 +1,8 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { buildProfitRow, ComparisonTable, type ComparisonRow } from '@/components/comparison-table';
+import { Notice } from '@/components/notice';
 import type { Portfolio } from '@/domain/portfolio';
 import { useFormatter } from '@/i18n/use-formatter';
 
@@ -32,5 +35,24 @@ export function PortfolioComparison({ current, preview, detailRows = [] }: Portf
     rows.push(buildRow(t('reuse.comparison.shortfall'), ({ shortfallTonnes }) => formatTonnes(shortfallTonnes)));
   }
   const costRow = buildRow(t('terms.figures.directCosts'), ({ totalCost }) => formatRand(totalCost));
-  return <ComparisonTable rows={[...rows, costRow, ...detailRows]} />;
+  return (
+    <>
+      <ProfitDifference current={current} preview={preview} />
+      <ComparisonTable rows={[...rows, costRow, ...detailRows]} />
+    </>
+  );
+}
+
+/** Renders nothing when the two profits exclude a different number of plans, since their difference would mislead. */
+function ProfitDifference({ current, preview }: PortfolioComparisonProps) {
+  const { t } = useTranslation();
+  const { formatRand } = useFormatter();
+  const difference = current.profit && preview.profit?.minus(current.profit);
+  if (!difference || difference.eq(0) || current.incompletePlanCount !== preview.incompletePlanCount) return null;
+  const amount = formatRand(difference.abs());
+  return difference.gt(0) ? (
+    <Notice tone="primary" icon={TrendingUp} message={t('reuse.comparison.profitIncrease', { amount })} />
+  ) : (
+    <Notice tone="warning" icon={TrendingDown} message={t('reuse.comparison.profitDecrease', { amount })} />
+  );
 }

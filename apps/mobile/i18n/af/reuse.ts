@@ -4,6 +4,8 @@ export const reuse: Translations['reuse'] = {
   preview: 'Wys voorskou',
   plansRequired: 'Merk minstens een plan',
   comparison: {
+    profitIncrease: 'Wins styg met {{amount}}',
+    profitDecrease: 'Wins daal met {{amount}}',
     seasonProfit: 'Seisoen se wins',
     cropProfit: 'Wins: {{crop}}',
     afterOverheads: 'Ná oorhoofse koste',

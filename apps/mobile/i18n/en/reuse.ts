@@ -2,6 +2,8 @@ export const reuse = {
   preview: 'Preview',
   plansRequired: 'Tick at least one plan',
   comparison: {
+    profitIncrease: 'Profit rises by {{amount}}',
+    profitDecrease: 'Profit falls by {{amount}}',
     seasonProfit: 'Season profit',
     cropProfit: '{{crop}} profit',
     afterOverheads: 'After overheads',
