@@ -10,13 +10,18 @@ const MAX_PLAN_CARD_COUNT = 5;
 
 export function PlannedCropsSection({ summaries }: { summaries: PlanSummary[] }) {
   const { t } = useTranslation();
+  // Incomplete plans come last, because the section above already lists them.
+  const orderedSummaries = [
+    ...summaries.filter(({ projection }) => projection.isComplete),
+    ...summaries.filter(({ projection }) => !projection.isComplete),
+  ];
   return (
     <>
       <SectionHeader
         title={t('dashboard.plannedCrops')}
         action={{ label: t('dashboard.compare'), onPress: () => router.navigate('/plans?view=summary') }}
       />
-      {summaries.slice(0, MAX_PLAN_CARD_COUNT).map((summary) => (
+      {orderedSummaries.slice(0, MAX_PLAN_CARD_COUNT).map((summary) => (
         <PlanCard key={summary.plan.id} summary={summary} />
       ))}
       {summaries.length > MAX_PLAN_CARD_COUNT && (
