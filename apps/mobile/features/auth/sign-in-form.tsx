@@ -24,13 +24,14 @@ export function SignInForm({ defaultEmail, renderLinks }: SignInFormProps) {
     submitLabel: t('auth.signIn.submit'),
     onSubmit: signIn,
   });
+  const getEmail = () => getValues('email');
   return (
     <>
       <EmailField control={control} name="email" />
       <PasswordField control={control} name="password" label={t('auth.password')} {...lastInputProps} />
       <SaveButton {...submitButtonProps} />
       <ProviderButtons />
-      {renderLinks?.(() => getValues('email'))}
+      {renderLinks?.(getEmail)}
     </>
   );
 }
