@@ -32,4 +32,14 @@ captureScreens([
       await pressButton(page, t('reports.pdf.share'));
     },
   },
+  {
+    name: 'settings-export-failed',
+    path: '/settings',
+    records,
+    prepare: async (page, t) => {
+      await page.evaluate(() => Reflect.deleteProperty(URL, 'createObjectURL'));
+      await pressButton(page, new RegExp(`^${t('reports.allData.title')}`));
+      await page.getByText(t('reports.allData.failed')).waitFor();
+    },
+  },
 ]);

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Amount } from '@/components/amount';
 import { Card } from '@/components/card';
-import { ListRow } from '@/components/list-row';
 import { MetricTiles } from '@/components/metric-tiles';
 import { Notice } from '@/components/notice';
 import { getProfitColor } from '@/components/profit-color';
@@ -21,15 +22,17 @@ export function ReportPreview({ report: { totals, summaries, farm } }: { report:
   return (
     <>
       <Card testID="report-preview">
-        <ListRow
-          isFlush
-          title={t('terms.figures.projectedProfit')}
-          subtitle={joinDetails(t('summary.planCount', { count: totals.planCount }), formatHectares(totals.hectares))}
-          value={formatRand(totals.profit)}
-          valueVariant="title"
-          valueColor={getProfitColor(totals.profit, 'primary')}
-          valueCaption={t('dashboard.beforeOverheads')}
-        />
+        <View>
+          <Text variant="label" color="onSurfaceVariant">
+            {t('scenarios.profitBeforeOverheads')}
+          </Text>
+          <Amount variant="headline" color={getProfitColor(totals.profit, 'primary')}>
+            {formatRand(totals.profit)}
+          </Amount>
+          <Text variant="caption" color="onSurfaceVariant">
+            {joinDetails(t('summary.planCount', { count: totals.planCount }), formatHectares(totals.hectares))}
+          </Text>
+        </View>
         <MetricTiles
           metrics={[
             { label: t('terms.figures.directCosts'), value: formatRand(totals.totalCost), tone: 'neutral' },

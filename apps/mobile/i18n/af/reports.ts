@@ -10,7 +10,7 @@ export const reports: Translations['reports'] = {
   incompleteMessage_other: 'Die verslag noem hulle, maar tel hulle nie by die wins nie.',
   overheadsHint: 'Oorhoofse koste verskyn net in die verslag vir alle plase.',
   disclaimer:
-    'Resultate is ramings uit die boer se insette, gestoorde pryse en verwysingsdata. Dit waarborg geen uitkoms nie.',
+    'Resultate is ramings uit die boer se syfers, gestoorde pryse en verwysingsdata. Dit waarborg geen uitkoms nie.',
   empty: {
     title: 'Nog niks vir ’n verslag nie',
     message: 'Voeg ’n gewasplan met ’n begroting by, dan het jy ’n verslag vir die bank of koöperasie.',

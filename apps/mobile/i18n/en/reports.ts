@@ -4,8 +4,8 @@ export const reports = {
   failed: 'Could not make or share the file. Check that your phone has free space, then try again.',
   incomplete_one: '{{count}} plan is incomplete',
   incomplete_other: '{{count}} plans are incomplete',
-  incompleteMessage_one: 'The report names it and leaves it out of the profit.',
-  incompleteMessage_other: 'The report names them and leaves them out of the profit.',
+  incompleteMessage_one: 'It is listed, but left out of the profit.',
+  incompleteMessage_other: 'They are listed, but left out of the profit.',
   overheadsHint: 'Overheads appear only in the report for all farms.',
   disclaimer:
     'Results are estimates from the farmer’s inputs, saved prices and reference data. They do not guarantee any outcome.',

@@ -62,9 +62,11 @@ function buildRecordSheet<Type extends RecordType>(
     .map((id) => RECORD_SELECTORS[recordType](state, id))
     .filter((record) => record !== undefined);
 
-  function buildFieldCell<Name extends FieldName<Type>>(record: RecordByType[Type], name: Name): DataCell {
+  function buildFieldCell(record: RecordByType[Type], name: FieldName<Type>): DataCell {
     const value = record[name];
-    return value === null || value === undefined ? null : columns[name](value);
+    // RecordColumns pairs each field with a builder of its type, which TypeScript cannot follow through two indices.
+    const buildCell = columns[name] as (value: unknown) => DataCell;
+    return value === null || value === undefined ? null : buildCell(value);
   }
 
   const rows = records.map((record) => [
