@@ -11,6 +11,8 @@ export interface DataSheet {
   footerRows?: DataCell[][];
 }
 
+/** Without a named font, LibreOffice draws the bold cells in a serif fallback. */
+const DEFAULT_FONT = { fontFamily: 'Arial', fontSize: 10 };
 const HEADER_STYLE = {
   fontWeight: 'bold',
   textColor: lightColors.onPrimary,
@@ -65,5 +67,5 @@ function formatSheet({ name, headers, rows, totalRow, footerRows }: DataSheet): 
 
 /** Returns the bytes of an .xlsx file. */
 export async function writeWorkbook(sheets: DataSheet[]): Promise<Uint8Array<ArrayBuffer>> {
-  return new Uint8Array(await writeXlsxFile(sheets.map(formatSheet)).toArrayBuffer());
+  return new Uint8Array(await writeXlsxFile(sheets.map(formatSheet), DEFAULT_FONT).toArrayBuffer());
 }
