@@ -6,6 +6,7 @@ import { API_DIRECTORY, createDatabase } from './test-database';
 
 export interface ApiProcess {
   apiBaseUrl: string;
+  processId: number | undefined;
   stopApi(): Promise<void>;
 }
 
@@ -42,6 +43,7 @@ export async function startApi(databaseUrl: string): Promise<ApiProcess> {
 
   return {
     apiBaseUrl,
+    processId: child.pid,
     async stopApi() {
       child.kill();
       await exited;
