@@ -1,17 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { buildBaseCase, buildContract, buildId, buildRainfall, buildSettings, FARM_ID } from '@/test/factories';
 import { buildSampleRecords, PREVIOUS_SEASON_ID } from '@/test/sample-records';
-import { openAppWithRecords, type TestAccount } from './support/account';
+import { openAppWithRecords, pullRecords } from './support/account';
 import { fillInput, getInput, getText, openDropdown, pressButton, pressTab, selectOption } from './support/actions';
 import { API_URL } from './support/addresses';
-
-async function pullRecords(page: Page, { tokens }: TestAccount, recordType: string): Promise<unknown[]> {
-  const response = await page.request.get(`${API_URL}/sync/pull`, {
-    headers: { Authorization: `Bearer ${tokens.accessToken}` },
-  });
-  const { changes }: { changes: { recordType: string; record: unknown }[] } = await response.json();
-  return changes.filter((change) => change.recordType === recordType).map(({ record }) => record);
-}
 
 test('Undo of a farm delete restores its plan and the contract link', async ({ page }) => {
   await openAppWithRecords(page, buildBaseCase({ contract: [buildContract()] }), '/farms');

@@ -36,6 +36,14 @@ export async function pushRecords({ tokens }: TestAccount, recordLists: RecordLi
   }
 }
 
+export async function pullRecords(page: Page, { tokens }: TestAccount, recordType: string): Promise<unknown[]> {
+  const response = await page.request.get(`${API_URL}/sync/pull`, {
+    headers: { Authorization: `Bearer ${tokens.accessToken}` },
+  });
+  const { changes }: { changes: { recordType: string; record: unknown }[] } = await response.json();
+  return changes.filter((change) => change.recordType === recordType).map(({ record }) => record);
+}
+
 export async function createAccount(recordLists: RecordLists = {}): Promise<TestAccount> {
   const credentials = { email: `farmer-${randomUUID().slice(0, 8)}@example.com`, password: 'mielies-en-sojabone' };
   const { data: tokens } = await apiClient.post<SessionTokens>('/auth/signup', credentials);
