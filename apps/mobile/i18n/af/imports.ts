@@ -1,3 +1,139 @@
 import type { Translations } from '../translations';
 
-export const imports: Translations['imports'] = {};
+export const imports: Translations['imports'] = {
+  title: 'Voer in',
+  subtitle: 'Uit jou eie sigblaaie',
+  chooseKind: 'Wat wil jy invoer?',
+  reassurance: 'Jy sien elke ry voordat iets gestoor word. As jy ’n lêer weer invoer, kom niks dubbel by nie.',
+  kinds: {
+    rainfall: {
+      name: 'Reënval',
+      title: 'Voer reënval in',
+      description: 'Een ry vir elke meting',
+      count_one: '{{number}} meting',
+      count_other: '{{number}} metings',
+    },
+    fields: {
+      name: 'Lande',
+      title: 'Voer lande in',
+      description: 'Een ry vir elke land',
+      count_one: '{{number}} land',
+      count_other: '{{number}} lande',
+    },
+    contracts: {
+      name: 'Kontrakte',
+      title: 'Voer kontrakte in',
+      description: 'Een ry vir elke kontrak',
+      count_one: '{{number}} kontrak',
+      count_other: '{{number}} kontrakte',
+    },
+  },
+  targets: {
+    farm: {
+      label: 'Voeg by plaas',
+      create: 'Nuwe plaas',
+      proposed: 'Jy het nog geen plaas nie, so dié een word saam met die rye gestoor. Jy kan die naam later verander.',
+      sourceHint: 'Die lêer het ’n plaaskolom. Voer een plaas op ’n slag in.',
+      excluded_one:
+        '{{number}} ry is vir ’n ander plaas en word uitgelaat. Kies daardie plaas hier bo om dit in te voer.',
+      excluded_other:
+        '{{number}} rye is vir ander plase en word uitgelaat. Kies elke plaas hier bo om hulle in te voer.',
+    },
+    season: {
+      label: 'Voeg by seisoen',
+      create: 'Nuwe seisoen',
+      proposed: 'Jy het nog geen seisoen nie, so dié een word saam met die rye gestoor. Jy kan dit later verander.',
+      sourceHint: 'Die lêer het ’n seisoenkolom. Voer een seisoen op ’n slag in.',
+      excluded_one:
+        '{{number}} ry is vir ’n ander seisoen en word uitgelaat. Kies daardie seisoen hier bo om dit in te voer.',
+      excluded_other:
+        '{{number}} rye is vir ander seisoene en word uitgelaat. Kies elke seisoen hier bo om hulle in te voer.',
+    },
+  },
+  columns: {
+    farm: { name: 'Plaas', example: 'Rietfontein' },
+    season: { name: 'Seisoen', example: '2026/27' },
+    date: { name: 'Datum', example: '2025-10-25' },
+    mm: { name: 'Reën (mm)', example: '12,5' },
+    note: { name: 'Nota', example: 'Sagte reën' },
+    name: { name: 'Land', example: 'Land 1' },
+    hectares: { name: 'Hektaar', example: '120,5' },
+    reference: { name: 'Verwysing', example: 'WM-001' },
+    crop: { name: 'Gewas', example: 'Witmielies' },
+    tonnes: { name: 'Ton', example: '200' },
+    lockedPrice: { name: 'Prys (R/t)', example: '3850,50' },
+    deliveryMonth: { name: 'Leweringsmaand', example: '2027-07' },
+    buyer: { name: 'Koper', example: 'Koöperasie' },
+    silo: { name: 'Silo', example: 'Bothaville' },
+  },
+  setup: {
+    columns: 'Kolomme in jou sigblad',
+    example: 'Voorbeeld',
+    saveAs:
+      'Stoor jou sigblad as “CSV UTF-8”, tot {{megabytes}} MB en {{rows}} rye. Opskrifte kan Afrikaans of Engels wees, in enige volgorde.',
+    chooseFile: 'Kies ’n lêer',
+    chooseAnotherFile: 'Kies ’n ander lêer',
+    shareTemplate: 'Deel ’n sjabloon',
+    templateDescription: 'Dié opskrifte, met ’n voorbeeldry om te vervang',
+    templateName: 'Siloplan-sjabloon - {{kind}}',
+    shareFailed: 'Kon nie die sjabloon deel nie. Probeer weer.',
+  },
+  progress: 'Jou rye word nagegaan',
+  fileErrors: {
+    title: 'Dié lêer kan nie ingevoer word nie',
+    showColumns: 'Sien die sjabloon',
+    tooLarge: 'Dit is groter as {{megabytes}} MB. Verdeel dit in kleiner CSV-lêers en voer hulle een vir een in.',
+    tooManyRows: 'Dit het meer as {{rows}} rye. Verdeel dit in kleiner lêers en voer hulle een vir een in.',
+    workbook:
+      'Dit is ’n werkboek, nie ’n CSV-lêer nie. Kies File, Save As en “CSV UTF-8” in Excel, en kies dan daardie lêer hier.',
+    notUtf8:
+      'Dit is nie UTF-8-teks nie, so letters soos ë en ô sal verkeerd uitkom. Kies File, Save As en “CSV UTF-8” in Excel, en kies dan daardie lêer hier.',
+    noRows: 'Dit het geen rye om in te voer nie. Vul jou rye onder die opskrifte in en stoor dit weer.',
+    unreadable: 'Dit kon nie oopgemaak word nie. Stoor dit op hierdie foon en kies dit weer.',
+    missingColumns:
+      'Dié opskrifte is nie gevind nie: {{names}}. Sit hulle in die ry bo jou syfers, soos in die sjabloon.',
+    duplicateColumn: 'Dié opskrifte beteken dieselfde: {{names}}. Hou een, en hernoem of verwyder die res.',
+    invalidQuotes:
+      'Ry {{rowNumber}} het ’n los aanhalingsteken ("). Haal dit uit, of stoor die lêer weer uit jou sigblad.',
+  },
+  questions: {
+    source: 'Watter rye hoort by {{name}}?',
+    rowCount_one: '{{number}} ry',
+    rowCount_other: '{{number}} rye',
+    format: 'Wat beteken {{text}}?',
+    formatHint: 'Jou antwoord geld vir die hele kolom “{{column}}”.',
+    dayFirst: 'Dag, maand, jaar',
+    monthFirst: 'Maand, dag, jaar',
+    yearFirst: 'Jaar, maand, dag',
+    decimalComma: 'Die komma dui desimale aan',
+    decimalPoint: 'Die komma skei duisende',
+  },
+  preview: {
+    ready: 'Gereed om by te voeg',
+    total: 'Altesaam {{total}}',
+    nothingToAdd: 'Niks nuuts om by te voeg nie',
+    allExisting: 'Al dié rye is reeds gestoor.',
+    fixRows: 'Maak die rye onder Probleme in jou sigblad reg, en voer dit dan weer in.',
+    rejected_one: '{{number}} ry het ’n probleem en word uitgelaat. Jy kan dit regmaak en die lêer weer invoer.',
+    rejected_other: '{{number}} rye het probleme en word uitgelaat. Jy kan hulle regmaak en die lêer weer invoer.',
+    contractScope: 'Elke kontrak tel by al die planne van sy gewas. Pryse is ná silo-aftrekkings, sonder BTW.',
+    otherCrop: 'Ander gewas: {{name}}',
+    ignoredColumns: 'Kolomme wat nie ingevoer word nie: {{names}}',
+    rows: 'Rye',
+    row: 'Ry {{rowNumber}}',
+    groups: { added: 'Nuut ({{number}})', existing: 'Reeds gestoor ({{number}})', rejected: 'Probleme ({{number}})' },
+    confirm: 'Voeg {{records}} by',
+    saved: '{{records}} bygevoeg',
+  },
+  rowErrors: {
+    empty: '{{column}} is leeg',
+    invalidDate: 'Gebruik ’n datum soos {{example}}',
+    futureDate: 'Dié dag lê nog voor',
+    unspecificCrop: 'Noem die presiese gewas, soos witmielies of geelmielies',
+    extraCells: 'Het meer waardes as opskrifte. ’n Komma het dalk ’n getal of naam verdeel.',
+    totalRow: 'Dit is ’n totaal, so dit word nie ingevoer nie',
+    repeated: 'Staan reeds in ry {{firstRowNumber}}',
+    conflict: 'Verskil van wat gestoor is, wat net so bly: {{saved}}',
+    overDailyLimit: 'Dit sal die dag op {{total}} te staan bring. Die perk is {{limit}} per dag.',
+  },
+};
