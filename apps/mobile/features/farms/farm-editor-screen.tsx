@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Farm } from '@/api/records';
 import { SaveButton } from '@/components/forms/save-button';
@@ -10,8 +10,7 @@ import { PageForm } from '@/components/page/page-form';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { selectFarmById } from '@/store/selectors/farms';
 import { FarmInputs, useFarmForm } from './farm-form';
-
-const openFarmDetail = (farmId: string) => router.replace(`/farm/${farmId}`);
+import { useFarmsTab } from './use-farms-tab';
 
 export function FarmEditorScreen() {
   const { farmId } = useLocalSearchParams<{ farmId?: string }>();
@@ -21,6 +20,8 @@ export function FarmEditorScreen() {
 
 function FarmEditor({ farm }: { farm?: Farm }) {
   const { t } = useTranslation();
+  const { closeToFarmsTab } = useFarmsTab();
+  const openFarmDetail = (farmId: string) => closeToFarmsTab(`/farm/${farmId}`);
   const { control, saveButtonProps } = useFarmForm(farm, farm ? goBack : openFarmDetail);
   return (
     <Page

@@ -15,17 +15,21 @@ import { MissingRecordSheet } from '@/components/page/missing-record';
 import { Sheet } from '@/components/page/sheet';
 import { getToday } from '@/domain/calendar-date';
 import { sumRainfall } from '@/domain/rainfall';
+import { useFarmsTab } from '@/features/farms/use-farms-tab';
 import { useRecordActions } from '@/features/records/use-record-actions';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useFormatter } from '@/i18n/use-formatter';
-import { selectRainfallById } from '@/store/selectors/farms';
+import { selectFarmById, selectRainfallById } from '@/store/selectors/farms';
 import { selectRainfallFarm } from './selectors';
 import { useRainfallForm } from './use-rainfall-form';
 
 export function RainfallEditorSheet() {
   const { farmId, rainfallId } = useLocalSearchParams<{ farmId?: string; rainfallId?: string }>();
   const observation = useScreenSelector((state) => selectRainfallById(state, rainfallId));
-  const defaultFarm = useScreenSelector((state) => selectRainfallFarm(state, observation?.farmId ?? farmId));
+  const { visibleFarmId } = useFarmsTab();
+  const defaultFarm = useScreenSelector((state) =>
+    selectRainfallFarm(state, observation?.farmId ?? farmId ?? selectFarmById(state, visibleFarmId)?.id),
+  );
   if ((rainfallId && !observation) || (farmId && !defaultFarm)) return <MissingRecordSheet />;
   return <RainfallForm defaultFarm={defaultFarm} observation={observation} />;
 }

@@ -13,7 +13,7 @@ import {
 } from '@/test/factories';
 import { advanceTime, renderApp } from '@/test/render-app';
 import { buildSampleRecords, SECOND_FARM_ID } from '@/test/sample-records';
-import { fillInput, openDropdown, pickDate, pressButton, pressByRole } from '@/test/user-actions';
+import { fillInput, openDropdown, pickDate, pressButton, pressByRole, pressTab } from '@/test/user-actions';
 
 const TODAY = '2027-01-09';
 const TWO_FARMS = [buildFarm(), buildFarm({ id: SECOND_FARM_ID, name: 'Vaalbank' })];
@@ -80,7 +80,7 @@ describe('history', () => {
     await renderHistory(buildBaseCase({ rainfall: buildObservations(['2027-01-03', 300], ['2027-01-03', 300]) }));
 
     expect(screen.getByText(/^3 Jan 2027 adds up to more than 500 mm/)).toBeOnTheScreen();
-    expect(screen.getAllByText('This day adds up to more than 500 mm')).toHaveLength(2);
+    expect(screen.getAllByText('Day total above 500 mm')).toHaveLength(2);
   });
 
   it('totals 1 000 readings and renders only those near the screen', async () => {
@@ -209,6 +209,75 @@ describe('editor', () => {
     await saveAmount('450');
 
     expect(api.getRecords('rainfall')).toMatchObject([{ id: RAINFALL_ID, date: '2026-11-15', mm: 450 }]);
+  });
+});
+
+describe('navigation', () => {
+  async function recordRainFromTabBar(text: string) {
+    await pressButton('Add');
+    await pressButton('Rainfall');
+    await saveAmount(text);
+  }
+
+  it('shows rain saved from another tab in the Farms tab, above the farms list', async () => {
+    const { getPathname } = await renderApp({ records: buildBaseCase(), path: '/plans' });
+
+    await recordRainFromTabBar('12');
+    expect(screen.getByTestId('rainfall-total')).toHaveTextContent('12 mm');
+    expect(screen.getByRole('tab', { name: 'Farms' })).toBeSelected();
+    await pressButton('Back');
+
+    expect(getPathname()).toBe('/farms');
+  });
+
+  it('records rain from the tab bar for the farm on screen', async () => {
+    const { api } = await renderApp({ records: buildBaseCase({ farm: TWO_FARMS }), path: '/farms' });
+    await pressButton(/Vaalbank/);
+
+    await recordRainFromTabBar('12');
+
+    expect(api.getRecords('rainfall')).toMatchObject([{ farmId: SECOND_FARM_ID, mm: 12 }]);
+  });
+
+  it('keeps one Rainfall screen after saves from two tabs', async () => {
+    const { getPathname } = await renderApp({ records: buildBaseCase(), path: `/farm/${FARM_ID}` });
+
+    await recordRainFromTabBar('12');
+    await pressTab('Home');
+    await recordRainFromTabBar('8');
+    expect(screen.getByTestId('rainfall-total')).toHaveTextContent('20 mm');
+    await pressButton('Back');
+
+    expect(getPathname()).toBe(`/farm/${FARM_ID}`);
+  });
+
+  it('does not reopen a closed Rainfall screen on return to the Farms tab', async () => {
+    const { getPathname } = await renderApp({ records: buildBaseCase() });
+    await recordRainFromTabBar('12');
+    await pressButton('Back');
+
+    await pressTab('Home');
+    await pressTab('Farms');
+
+    expect(getPathname()).toBe('/farms');
+  });
+
+  it('returns to the farms list when the active Farms tab is pressed', async () => {
+    const { getPathname } = await renderHistory(buildBaseCase());
+
+    await pressTab('Farms');
+
+    expect(getPathname()).toBe('/farms');
+  });
+
+  it('returns to Sync status after correcting a reading from there', async () => {
+    const rainfall = buildObservations([TODAY, 300], [TODAY, 250]);
+    await renderApp({ records: buildBaseCase({ rainfall }), path: '/sync-status' });
+
+    await pressButton(/^250\smm/);
+    await saveAmount('25');
+
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useEditorForm } from '@/components/forms/use-editor-form';
 import { useFieldSchemas } from '@/components/forms/use-field-schemas';
 import { getToday } from '@/domain/calendar-date';
 import { MAX_DAILY_RAINFALL_MM, sumRainfall } from '@/domain/rainfall';
+import { useFarmsTab } from '@/features/farms/use-farms-tab';
 import { useNewRecordId } from '@/features/records/use-new-record-id';
 import { useRecordActions } from '@/features/records/use-record-actions';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
@@ -23,6 +23,7 @@ export function useRainfallForm(defaultFarm: Farm | undefined, observation: Rain
   const { formatInputValue, formatMillimetres } = useFormatter();
   const { createDecimalSchema, createOptionalTextSchema, createTextSchema } = useFieldSchemas();
   const { saveRecords } = useRecordActions();
+  const { closeToFarmsTab } = useFarmsTab();
   const store = useAppStore();
   const newFarmId = useNewRecordId();
   const newRainfallId = useNewRecordId();
@@ -66,7 +67,7 @@ export function useRainfallForm(defaultFarm: Farm | undefined, observation: Rain
       const edits: RecordEdit[] = createsFarm ? [{ recordType: 'farm', record: { id: farmId, name: farmName } }] : [];
       edits.push({ recordType: 'rainfall', record: { ...observation, ...values, id: rainfallId, farmId } });
       await saveRecords(edits, t('rainfall.editor.saved', { amount: formatMillimetres(values.mm) }));
-      closeEditor(() => router.dismissTo({ pathname: '/rainfall', params: { farmId, savedId: rainfallId } }));
+      closeEditor(() => closeToFarmsTab({ pathname: '/rainfall', params: { farmId, savedId: rainfallId } }));
     },
   });
 

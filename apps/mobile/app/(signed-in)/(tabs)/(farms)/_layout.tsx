@@ -1,0 +1,3 @@
+export { FarmsLayout as default } from '@/features/farms/farms-layout';
+
+export const unstable_settings = { anchor: 'farms' };
