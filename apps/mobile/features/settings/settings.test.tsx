@@ -123,7 +123,7 @@ describe('delete account', () => {
     await renderApp({ ...DELETE_ACCOUNT, records: buildBaseCase({ rainfall }) });
 
     expect(screen.getByTestId('record-counts')).toHaveTextContent(
-      'Farms1Fields1Seasons1Crop plans and their budgets1Contracts0Rainfall records2',
+      'Farms1Fields1Seasons1Crop plans and their budgets1Contracts0Rain readings2',
     );
   });
 

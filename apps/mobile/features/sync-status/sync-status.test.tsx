@@ -116,7 +116,7 @@ describe('a rejected edit', () => {
 describe('a replaced edit', () => {
   it.each([
     ['Restore mine', 120],
-    ['Keep theirs', 90],
+    ['Keep the other', 90],
   ])('shows both values, and "%s" leaves %d ha', async (buttonName, expectedHectares) => {
     const { api, triggerSync } = await renderApp(FIELD_EDITOR);
     api.setOffline(true);
@@ -125,7 +125,9 @@ describe('a replaced edit', () => {
     api.setOffline(false);
     await triggerSync();
     await pressButton(/Needs attention$/);
-    expect(screen.getByTestId('replaced-edit')).toHaveTextContent(/HectaresMine120 haTheirs \(in use\)90 ha/);
+    expect(screen.getByTestId('replaced-edit')).toHaveTextContent(
+      /HectaresThis phone120 haOther phone \(in use\)90 ha/,
+    );
 
     await pressButton(buttonName);
 

@@ -17,7 +17,7 @@ export const account: Translations['account'] = {
     import: 'Voer in',
     importDescription: 'Reënval, lande of kontrakte uit ’n lêer',
     accountSection: 'Rekening',
-    version: 'Siloplan weergawe {{version}}',
+    version: 'Siloplan-weergawe {{version}}',
   },
   changePassword: {
     title: 'Verander wagwoord',
@@ -53,7 +53,7 @@ export const account: Translations['account'] = {
     title: 'Skrap rekening',
     warningTitle: 'Dit kan nie ontdoen word nie',
     warning:
-      'Jou rekening en al sy rekords word van Siloplan en van hierdie foon verwyder. Jy het sein hiervoor nodig.',
+      'Jou rekening en al sy rekords word van Siloplan en van hierdie foon verwyder. Hiervoor het jy sein nodig.',
     countsTitle: 'Wat geskrap sal word',
     counts: {
       farms: 'Plase',
@@ -61,7 +61,7 @@ export const account: Translations['account'] = {
       seasons: 'Seisoene',
       plans: 'Gewasplanne en hul begrotings',
       contracts: 'Kontrakte',
-      rainfall: 'Reënvalrekords',
+      rainfall: 'Reënmetings',
     },
     exportTitle: 'Hou eers ’n kopie',
     submit: 'Skrap my rekening',

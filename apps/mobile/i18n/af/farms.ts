@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const farms: Translations['farms'] = {
-  fieldCount_zero: 'Geen lande',
+  fieldCount_zero: 'Geen lande nie',
   fieldCount_one: '{{count}} land',
   fieldCount_other: '{{count}} lande',
   setup: {

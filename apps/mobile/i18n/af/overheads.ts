@@ -4,12 +4,12 @@ export const overheads: Translations['overheads'] = {
   title: 'Oorhoofse koste',
   add: 'Voeg koste by',
   total: 'Totale oorhoofse koste',
-  noCompletePlan: 'Wys sodra ’n gewasplan ’n begroting en ’n prys het',
+  noCompletePlan: 'Verskyn sodra ’n gewasplan ’n begroting en ’n prys het',
   excludedPlans_one: 'Sonder {{count}} onvolledige plan',
   excludedPlans_other: 'Sonder {{count}} onvolledige planne',
   emptyTitle: 'Nog geen oorhoofse koste nie',
   emptyMessage:
-    'Voeg huur, salarisse, paaiemente en ander koste by wat aan geen gewas behoort nie, en sien wat die seisoen vir jou oorlaat.',
+    'Voeg huur, salarisse, paaiemente en ander koste by wat aan geen gewas behoort nie, en sien wat van die seisoen se wins oorbly.',
   noSeasonMessage: 'Oorhoofse koste word per seisoen gehou. Voeg eers ’n seisoen by.',
   suggestions: {
     rent: 'Huur',

@@ -2,7 +2,7 @@ import type { Translations } from '../translations';
 
 export const seasons: Translations['seasons'] = {
   title: 'Seisoene',
-  subtitle: 'Die app wys die aktiewe seisoen',
+  subtitle: 'Siloplan wys die aktiewe seisoen',
   manage: 'Bestuur seisoene',
   add: 'Voeg seisoen by',
   emptyTitle: 'Nog geen seisoene nie',

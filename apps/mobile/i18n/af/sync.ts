@@ -15,13 +15,16 @@ export const sync: Translations['sync'] = {
     needsAttention: 'kort aandag',
   },
   summary: {
-    synced: { title: 'Alles is bygewerk', message: 'Jou rekords is op hierdie foon en veilig in jou rekening.' },
+    synced: { title: 'Alles is gesinchroniseer', message: 'Jou rekords is op hierdie foon en veilig in jou rekening.' },
     syncing: { title: 'Sinchroniseer tans', message: 'Jy kan intussen aanhou werk.' },
     offline: { title: 'Jy werk vanlyn', message: 'Wat jy stoor, bly op hierdie foon en sinchroniseer later vanself.' },
-    needsAttention: { title: 'Kort jou aandag', message: 'Niks het verlore gegaan nie. Kyk hieronder wat om te doen.' },
+    needsAttention: {
+      title: 'Iets kort jou aandag',
+      message: 'Niks het verlore gegaan nie. Kyk hieronder wat om te doen.',
+    },
   },
   storageWriteFailed:
-    'Hierdie foon kon nie jou jongste veranderinge stoor nie. Maak spasie oop en tik dan Sinchroniseer nou.',
+    'Hierdie foon kon nie jou jongste veranderinge stoor nie. Maak spasie oop en tik dan op Sinchroniseer nou.',
   firstSync: {
     title: 'Ons haal jou rekords',
     message: 'Siloplan het sein nodig vir hierdie eerste aflaai. Daarna werk dit sonder sein.',
@@ -49,16 +52,16 @@ export const sync: Translations['sync'] = {
   replaced: {
     title: 'Op ’n ander foon verander',
     message: '’n Latere verandering van ’n ander foon het joune vervang. Kies watter een jy wil hou.',
-    local: 'Myne',
-    remote: 'Hulle s’n (tans)',
+    local: 'Hierdie foon',
+    remote: 'Ander foon (tans)',
     identical: 'Albei weergawes is nou dieselfde.',
-    restore: 'Herstel myne',
-    dismiss: 'Hou hulle s’n',
+    restore: 'Gebruik myne',
+    dismiss: 'Hou die ander',
     restored: 'Jou weergawe is terug',
   },
   duplicate: {
     title: 'Dalk twee keer ingetik',
-    message: 'Al hierdie tel in jou totale. Tik op een om dit reg te maak of te skrap.',
+    message: 'Elkeen hiervan tel by jou totale. Tik op een om dit reg te maak of te skrap.',
     contract: '{{count}} kontrakte het hierdie verwysing',
     added: 'Bygevoeg {{time}}',
     rainfall: '{{total}} op een dag is meer as die perk van {{limit}}',

@@ -57,7 +57,7 @@ export const account = {
       seasons: 'Seasons',
       plans: 'Crop plans and their budgets',
       contracts: 'Contracts',
-      rainfall: 'Rainfall records',
+      rainfall: 'Rain readings',
     },
     exportTitle: 'Keep a copy first',
     submit: 'Delete my account',

@@ -14,7 +14,7 @@ export const rainfall = {
   showOthers_one: 'Show {{count}} reading outside this season',
   showOthers_other: 'Show {{count}} readings outside this season',
   noSeason: 'Add a season to see its total and a chart by month.',
-  overLimitRow: 'This day adds up to more than {{limit}}',
+  overLimitRow: 'Day total above {{limit}}',
   overLimitNotice_one: '{{date}} adds up to more than {{limit}}. Was it recorded on two phones?',
   overLimitNotice_other:
     '{{count}} days add up to more than {{limit}}, the latest on {{date}}. Were they recorded on two phones?',

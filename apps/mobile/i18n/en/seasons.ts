@@ -1,6 +1,6 @@
 export const seasons = {
   title: 'Seasons',
-  subtitle: 'The app shows the active season',
+  subtitle: 'Siloplan shows the active season',
   manage: 'Manage seasons',
   add: 'Add season',
   emptyTitle: 'No seasons yet',

@@ -45,11 +45,11 @@ export const sync = {
   replaced: {
     title: 'Changed on another phone',
     message: 'A later change from another phone replaced yours. Choose which one to keep.',
-    local: 'Mine',
-    remote: 'Theirs (in use)',
+    local: 'This phone',
+    remote: 'Other phone (in use)',
     identical: 'Both versions are now the same.',
     restore: 'Restore mine',
-    dismiss: 'Keep theirs',
+    dismiss: 'Keep the other',
     restored: 'Your version is back',
   },
   duplicate: {
