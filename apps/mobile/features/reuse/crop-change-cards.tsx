@@ -18,6 +18,8 @@ import type { CropChangeValues, EditableCropGroup } from './crop-change-schema';
 
 type CropChangesForm = { cropChanges: CropChangeValues[] };
 
+const LAST_INPUT_PROPS = { returnKeyType: 'done' } as const;
+
 /** A price and a yield input per crop. Needs a FormProvider whose form holds CropChangeValues under `cropChanges`. */
 export function CropChangeCards({ groups }: { groups: readonly EditableCropGroup[] }) {
   const { t } = useTranslation();
@@ -95,7 +97,7 @@ function CropChangeCard({ group, index, isLast }: { group: EditableCropGroup; in
         <NumberField
           {...getLabelProps(t('reuse.cropChanges.yield'))}
           {...(!group.isYieldRequired && describeValues(yields, formatYield, isYieldTyped, isAverageYield))}
-          {...(isLast && { returnKeyType: 'done' })}
+          {...(isLast && LAST_INPUT_PROPS)}
           control={control}
           name={`${name}.yieldExpected`}
           unit={t('terms.units.tonnesPerHectare')}

@@ -63,7 +63,8 @@ export function TargetPlanList({ source }: { source: PlanSummary }) {
       <RowCardSegment isFirst={index === 0} isLast={index === targets.length - 1}>
         <CheckboxRow
           {...getRowProps(item)}
-          {...(isReplaced && { subtitle: t('reuse.copyBudget.willBeReplaced'), subtitleColor: 'onWarningContainer' })}
+          {...(isReplaced && { subtitle: t('reuse.copyBudget.willBeReplaced') })}
+          subtitleColor={isReplaced ? 'onWarningContainer' : undefined}
           isChecked={isChecked}
           onToggle={() => field.onChange(toggleValue(selectedIds, item.plan.id))}
         />
