@@ -152,6 +152,17 @@ describe('signing out', () => {
     expect(api.getRequests('POST /auth/logout')).toHaveLength(1);
   });
 
+  it('keeps synced records after the session expired, since a restored server may lack them', async () => {
+    await phone.signInAndSync();
+    await phone.saveAndSync({ farm: [buildFarm()] });
+    api.revokeSessions();
+    await phone.syncNow();
+
+    await phone.getManager().signOut();
+
+    expect(Object.values(phone.keyValueStorage.getEntries()).join()).toContain('Rietfontein');
+  });
+
   it("keeps unsynced changes for the user's next sign-in", async () => {
     await queueOfflineFarm();
     await phone.getManager().signOut();

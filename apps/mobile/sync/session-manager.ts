@@ -35,7 +35,7 @@ export interface SessionManager {
   signInWithProvider(credentials: ProviderCredentials): Promise<void>;
   recoverAccount(credentials: RecoveryCredentials): Promise<void>;
   fetchProviders(): Promise<AuthProvider[]>;
-  /** Works offline. Removes the user's stored state unless it holds unsynced changes. */
+  /** Works offline. Removes the user's stored state unless the server may lack some of it. */
   signOut(): Promise<void>;
   /** Deletes the account on the server, then everything stored for it on the phone. */
   deleteAccount(): Promise<void>;
@@ -77,7 +77,9 @@ export function createSessionManager(dependencies: SessionDependencies): Session
     const tokens = getTokens();
     // Offline, the server's session expires unused: the phone no longer holds its tokens.
     if (tokens && !isAccountDeleted) void authApi.signOut({ refreshToken: tokens.refreshToken }).catch(() => undefined);
-    if (isAccountDeleted || selectUnsyncedCount(session.store.getState()) === 0) await removeStoredState();
+    // A database restore ends every session, so without tokens the phone may hold the only copy of a synced record.
+    const isStateOnServer = tokens !== null && selectUnsyncedCount(session.store.getState()) === 0;
+    if (isAccountDeleted || isStateOnServer) await removeStoredState();
   }
 
   async function clearTokens(): Promise<void> {

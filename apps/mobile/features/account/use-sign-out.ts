@@ -4,7 +4,7 @@ import { showToast } from '@/components/overlays/toast';
 import { describeRequestError } from '@/features/auth/describe-request-error';
 import { useSessionManager } from '@/features/session/session-context';
 import { useAppStore } from '@/store/hooks';
-import { selectUnsyncedCount } from '@/store/sync-selectors';
+import { selectIsSignInRequired, selectUnsyncedCount } from '@/store/sync-selectors';
 
 /** Returns a function that asks for confirmation and then signs out. */
 export function useSignOut(): () => Promise<void> {
@@ -14,9 +14,11 @@ export function useSignOut(): () => Promise<void> {
   const requestConfirmation = useConfirmation();
 
   return async function confirmSignOut() {
+    const count = selectUnsyncedCount(store.getState());
+    const isSyncUnconfirmed = count === 0 && selectIsSignInRequired(store.getState());
     const isConfirmed = await requestConfirmation({
       title: t('account.signOut.title'),
-      message: t('account.signOut.message', { count: selectUnsyncedCount(store.getState()) }),
+      message: isSyncUnconfirmed ? t('account.signOut.expiredMessage') : t('account.signOut.message', { count }),
       confirmLabel: t('account.signOut.action'),
     });
     if (!isConfirmed) return;

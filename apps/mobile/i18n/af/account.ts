@@ -43,6 +43,7 @@ export const account: Translations['account'] = {
   signOut: {
     action: 'Meld af',
     title: 'Meld af?',
+    expiredMessage: 'Jou aanmelding het verval, daarom bly jou rekords op hierdie foon totdat jy weer hier aanmeld.',
     message_zero: 'Jou rekords is veilig in jou rekening. Jy sal sein nodig hê om weer aan te meld.',
     message_one:
       '{{count}} verandering is nog nie gesinchroniseer nie. Dit bly op hierdie foon en sinchroniseer wanneer jy weer hier aanmeld.',

@@ -40,6 +40,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    expiredMessage: 'Your sign-in has expired, so your records are kept on this phone until you next sign in here.',
     message_zero: 'Your records are safe in your account. You will need signal to sign in again.',
     message_one: '{{count}} change has not synced yet. It is kept on this phone and syncs when you next sign in here.',
     message_other:
