@@ -34,6 +34,14 @@ it.each([
   await expect(sendRequest({})).rejects.toMatchObject({ code, status: undefined });
 });
 
+it('leaves responseType unset, because XMLHttpRequest turns an HTML page into null for `json`', async () => {
+  const sendRequest = await createClient((_request, response) => response.writeHead(204).end());
+
+  const { config } = await sendRequest({});
+
+  expect(config.responseType).toBeUndefined();
+});
+
 it('reports a dropped connection as network_error', async () => {
   const sendRequest = await createClient((request) => request.destroy());
 
