@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/theme/theme';
-import { radius, shadow, spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, radius, shadow, spacing } from '@/theme/tokens';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -61,7 +61,7 @@ function Tab({ label, icon: Icon, isActive, onPress }: TabBarItem) {
       <Text
         variant={isActive ? 'captionStrong' : 'caption'}
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         numberOfLines={1}
       >
         {label}

@@ -1,4 +1,3 @@
-import { radius } from '@/theme/tokens';
 import { NativeDatePicker } from './date-picker';
 import { nativeDocuments } from './documents';
 import { asyncKeyValueStorage } from './key-value-storage';
@@ -16,11 +15,5 @@ export function createNativeServices(apiBaseUrl: string): Services {
     authorizeWithProvider,
     DatePicker: NativeDatePicker,
     documents: nativeDocuments,
-    sheetScreenOptions: {
-      presentation: 'formSheet',
-      sheetAllowedDetents: 'fitToContents',
-      sheetCornerRadius: radius.sheet,
-      sheetGrabberVisible: true,
-    },
   };
 }

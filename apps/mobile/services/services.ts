@@ -1,4 +1,3 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
 import { createContext, use, type ComponentType } from 'react';
 import type { SessionDependencies } from '@/sync/session-manager';
 import type { DatePickerProps } from './date-picker';
@@ -10,8 +9,6 @@ export interface Services extends SessionDependencies {
   authorizeWithProvider: AuthorizeWithProvider;
   DatePicker: ComponentType<DatePickerProps>;
   documents: Documents;
-  /** Presents the routes of the (sheets) group. */
-  sheetScreenOptions: NativeStackNavigationOptions;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

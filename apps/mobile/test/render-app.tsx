@@ -53,7 +53,6 @@ export async function renderApp({
     authorizeWithProvider: async () => null,
     DatePicker: NativeDatePicker,
     documents,
-    sheetScreenOptions: { presentation: 'formSheet' },
     ...serviceOverrides,
   };
   const wrapper = ({ children }: { children: ReactNode }) => (

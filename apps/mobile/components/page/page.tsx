@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tones, type Tone } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, spacing } from '@/theme/tokens';
 import { Amount } from '../amount';
 import { IconButton } from '../icon-button';
 import { Text } from '../text';
@@ -43,12 +43,17 @@ export function Page({ title, subtitle, isRoot, tone, actions, headerContent, ch
                 <Amount variant="headline">{title}</Amount>
               </View>
             ) : (
-              <Text role="heading" variant="titleLarge" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+              <Text role="heading" variant="titleLarge" numberOfLines={2} maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
                 {title}
               </Text>
             )}
             {typeof subtitle === 'string' ? (
-              <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+              <Text
+                variant="bodySmall"
+                color="onSurfaceVariant"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+              >
                 {subtitle}
               </Text>
             ) : (

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/theme/theme';
-import { radius, spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
 import { IconButton } from '../icon-button';
 import { Text } from '../text';
 import { goBack } from './go-back';
@@ -22,7 +22,7 @@ export interface SheetProps {
 }
 
 /**
- * The content of a bottom sheet. The platform lifts a sheet above the keyboard, so the height is capped to the space
+ * The content of a bottom sheet. Its container lifts it above the keyboard, so the height is capped to the space
  * that remains and the body scrolls between a fixed header and `footer`.
  */
 export function Sheet({ title, subtitle, actions, footer, isFullHeight, onClose = goBack, children }: SheetProps) {
@@ -34,6 +34,8 @@ export function Sheet({ title, subtitle, actions, footer, isFullHeight, onClose 
   const paddingBottom = spacing.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
   return (
     <View
+      // Flattening would expose the ScrollView to an iOS formSheet, which stretches it over the header and footer.
+      collapsable={false}
       role="dialog"
       aria-label={title}
       style={[
@@ -44,11 +46,16 @@ export function Sheet({ title, subtitle, actions, footer, isFullHeight, onClose 
     >
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="titleLarge" numberOfLines={3}>
+          <Text role="heading" variant="titleLarge" numberOfLines={3} maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {subtitle}
             </Text>
           )}

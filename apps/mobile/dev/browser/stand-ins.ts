@@ -1,5 +1,4 @@
 import type { Services } from '@/services/services';
-import { lightColors } from '@/theme/colors';
 import { BrowserDatePicker } from './date-picker';
 import { browserDocuments } from './documents';
 import { browserTokenStorage } from './token-storage';
@@ -9,8 +8,4 @@ export const browserStandIns: Partial<Services> = {
   tokenStorage: browserTokenStorage,
   DatePicker: BrowserDatePicker,
   documents: browserDocuments,
-  sheetScreenOptions: {
-    presentation: 'transparentModal',
-    contentStyle: { justifyContent: 'flex-end', backgroundColor: lightColors.backdrop },
-  },
 };

@@ -7,7 +7,7 @@ const records = buildSampleRecords();
 const formPath = `/field-editor?farmId=${FARM_ID}`;
 
 captureScreens([
-  { name: 'shell-add', path: '/add', records },
+  { name: 'shell-add', path: '/', records, prepare: (page, t) => pressButton(page, t('common.tabs.add')) },
   { name: 'shell-not-found', path: '/unknown-route', records },
   {
     name: 'shell-form-errors',

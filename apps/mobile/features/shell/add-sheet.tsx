@@ -4,7 +4,7 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { ActionList } from '@/components/overlays/action-menu';
-import { Sheet } from '@/components/page/sheet';
+import { BottomSheet } from '@/components/overlays/bottom-sheet';
 
 const ADD_TARGETS = [
   { name: 'rainfall', href: '/rainfall-editor', icon: CloudRain, tone: 'info' },
@@ -12,18 +12,19 @@ const ADD_TARGETS = [
   { name: 'cropPlan', href: '/plan-editor', icon: Sprout, tone: 'primary' },
 ] as const;
 
-export function AddSheet() {
+/** Not a route, because iOS can fail to present a formSheet route that replaces another. */
+export function AddSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const actions = ADD_TARGETS.map(({ name, href, icon, tone }) => ({
     label: t(`common.add.${name}`),
     description: t(`common.add.${name}Description`),
     icon,
     tone,
-    onPress: () => router.replace(href),
+    onPress: () => router.navigate(href),
   }));
   return (
-    <Sheet title={t('common.add.title')}>
-      <ActionList actions={actions} />
-    </Sheet>
+    <BottomSheet title={t('common.add.title')} onClose={onClose}>
+      <ActionList actions={actions} onSelect={onClose} />
+    </BottomSheet>
   );
 }

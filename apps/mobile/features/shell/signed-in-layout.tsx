@@ -1,14 +1,13 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { Portal } from 'react-native-paper';
 import { SignInBanner } from '@/features/auth/sign-in-banner';
 import { useAccountLanguage } from '@/features/language/use-account-language';
 import { UserSessionProvider, useSessionState } from '@/features/session/session-context';
 import { FirstSyncScreen } from '@/features/sync-status/first-sync-screen';
 import { useOfflineSyncToast } from '@/features/sync-status/use-offline-sync-toast';
-import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsFirstPullComplete } from '@/store/sync-selectors';
-import { useAppTheme } from '@/theme/theme';
+import { SignedInStack } from './signed-in-stack';
 
 export function SignedInLayout() {
   const sessionState = useSessionState();
@@ -25,8 +24,6 @@ export function SignedInLayout() {
 }
 
 function SignedInNavigator() {
-  const { colors } = useAppTheme();
-  const { sheetScreenOptions } = useServices();
   const isFirstPullComplete = useAppSelector(selectIsFirstPullComplete);
   useAccountLanguage();
   useOfflineSyncToast();
@@ -34,13 +31,10 @@ function SignedInNavigator() {
   // Totals from a partial download would be wrong, on any route.
   if (!isFirstPullComplete) return <FirstSyncScreen />;
 
-  const sheetOptions = { contentStyle: { backgroundColor: colors.surface }, ...sheetScreenOptions };
   return (
     <>
       <SignInBanner />
-      <Stack
-        screenOptions={({ route }) => ({ headerShown: false, ...(route.name.startsWith('(sheets)/') && sheetOptions) })}
-      />
+      <SignedInStack />
     </>
   );
 }

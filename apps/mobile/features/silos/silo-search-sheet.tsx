@@ -20,7 +20,16 @@ interface SiloSearchSheetProps {
 
 const MAX_RESULT_COUNT = 20;
 
-export function SiloSearchSheet({ silos, onSelect, onClose }: SiloSearchSheetProps) {
+export function SiloSearchSheet({ onClose, ...props }: SiloSearchSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={t('common.silo.searchTitle')} isFullHeight onClose={onClose}>
+      <SiloSearch {...props} />
+    </BottomSheet>
+  );
+}
+
+function SiloSearch({ silos, onSelect }: Omit<SiloSearchSheetProps, 'onClose'>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const typedName = query.trim();
@@ -44,7 +53,7 @@ export function SiloSearchSheet({ silos, onSelect, onClose }: SiloSearchSheetPro
   }
 
   return (
-    <BottomSheet title={t('common.silo.searchTitle')} isFullHeight onClose={onClose}>
+    <>
       <SearchInput
         autoFocus
         label={t('common.silo.search')}
@@ -54,6 +63,6 @@ export function SiloSearchSheet({ silos, onSelect, onClose }: SiloSearchSheetPro
       />
       {silos.length === 0 && <Notice tone="info" message={t('common.silo.emptyList')} />}
       <ActionList actions={actions} />
-    </BottomSheet>
+    </>
   );
 }

@@ -1,1 +1,0 @@
-export { AddSheet as default } from '@/features/shell/add-sheet';
