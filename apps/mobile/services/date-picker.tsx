@@ -19,7 +19,8 @@ export interface DatePickerProps {
 
 function AndroidDatePicker({ initialDate, maximumDate, onConfirm, onCancel }: DatePickerProps) {
   const { t } = useTranslation();
-  return (
+  // Created once, because the library resets the open dialog to `value` whenever a callback prop changes.
+  const [dialog] = useState(() => (
     <DateTimePicker
       value={parseCalendarDate(initialDate)}
       maximumDate={maximumDate ? parseCalendarDate(maximumDate) : undefined}
@@ -28,7 +29,8 @@ function AndroidDatePicker({ initialDate, maximumDate, onConfirm, onCancel }: Da
       onValueChange={(_event, date) => onConfirm(toCalendarDate(date))}
       onDismiss={onCancel}
     />
-  );
+  ));
+  return dialog;
 }
 
 function IosDatePicker({ title, initialDate, maximumDate, onConfirm, onCancel }: DatePickerProps) {

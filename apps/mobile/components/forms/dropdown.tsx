@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { createContext, forwardRef, use, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import {
   Dropdown as PaperDropdown,
@@ -14,6 +15,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { CheckboxRow, toggleValue } from '../checkbox-row';
 import type { Option } from '../chip';
 import { ListRow } from '../list-row';
+import { useBackButton } from '../overlays/use-back-button';
 
 /** A menu row above the options that runs a command, such as "New farm". */
 export interface DropdownAction {
@@ -40,7 +42,8 @@ const Anchor = forwardRef<View, PressableProps>(function Anchor({ onPress, onLay
       role="button"
       aria-label={anchorLabel}
       hitSlop={spacing.xs}
-      onPress={onPress}
+      // The menu measures its anchor once, and the page scrolls while the keyboard closes.
+      onPress={(event) => KeyboardController.dismiss().then(() => onPress?.(event))}
       // The library sizes the menu from this event, and a chip is too narrow for its options.
       onLayout={(event) => {
         const { layout } = event.nativeEvent;
@@ -62,6 +65,12 @@ function DropdownProviders({ children, ...anchorProps }: AnchorProps & { childre
       <AnchorContext value={anchorProps}>{children}</AnchorContext>
     </ThemeProvider>
   );
+}
+
+/** Paper's Menu closes on Android's back button but passes the event on, which would also close the screen. */
+function MenuBackHandler() {
+  useBackButton();
+  return <></>;
 }
 
 function MenuItem({ option, value, onSelect, toggleMenu }: DropdownItemProps) {
@@ -159,4 +168,10 @@ const styles = StyleSheet.create({
   menu: { paddingVertical: spacing.sm, borderRadius: radius.input },
 });
 
-const MENU_PROPS = { Touchable: Anchor, hideMenuHeader: true, menuContentStyle: styles.menu };
+const MENU_PROPS = {
+  Touchable: Anchor,
+  CustomMenuHeader: MenuBackHandler,
+  menuContentStyle: styles.menu,
+  // In edge-to-edge mode the anchor's measured position already includes the status bar.
+  statusBarHeight: 0,
+};

@@ -42,6 +42,8 @@ export function NumberField<Values extends FieldValues, Output>({
       <TextField
         {...props}
         keyboardType="decimal-pad"
+        // The default label of the button above the iOS number pad is always English.
+        inputAccessoryViewButtonLabel={t(props.returnKeyType === 'done' ? 'common.done' : 'common.next')}
         onBlur={(event) => {
           if (result.status === 'valid') replaceText(formatInputValue(result.value));
           props.onBlur?.(event);

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAppTheme } from '@/theme/theme';
@@ -58,7 +59,10 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // The library avoids the keyboard only on iOS, and there it would cover the footer that rides on the keyboard.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottomOffset = Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET;
+  return <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />;
 }
 
 const styles = StyleSheet.create({

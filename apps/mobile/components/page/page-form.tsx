@@ -24,6 +24,7 @@ export function PageForm({ footer, onRefresh, children }: PageFormProps) {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - bottom + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, usePagePadding()]}
         refreshControl={useRefreshControl(onRefresh)}
       >

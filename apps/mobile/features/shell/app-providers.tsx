@@ -19,6 +19,9 @@ const navigationThemes = {
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: darkTheme.colors.background } },
 };
 
+// Icons come from Lucide. Paper's default provider needs an icon font, and draws a missing glyph without one.
+const paperSettings = { icon: () => null };
+
 /** Fonts, language, theme and overlays: what any screen needs, signed in or not. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const isDark = useColorScheme() === 'dark';
@@ -29,7 +32,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <LanguageProvider>
-          <PaperProvider theme={isDark ? darkTheme : lightTheme}>
+          <PaperProvider theme={isDark ? darkTheme : lightTheme} settings={paperSettings}>
             <ThemeProvider value={isDark ? navigationThemes.dark : navigationThemes.light}>
               <StatusBar style="auto" />
               <ConfirmationProvider>{children}</ConfirmationProvider>

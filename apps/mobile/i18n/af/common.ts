@@ -18,6 +18,7 @@ export const common: Translations['common'] = {
   language: 'Taal',
   loading: 'Laai tans',
   moreActions: 'Meer aksies',
+  next: 'Volgende',
   optional: 'Opsioneel',
   retry: 'Probeer weer',
   save: 'Stoor',

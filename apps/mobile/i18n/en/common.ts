@@ -16,6 +16,7 @@ export const common = {
   language: 'Language',
   loading: 'Loading',
   moreActions: 'More actions',
+  next: 'Next',
   optional: 'Optional',
   retry: 'Try again',
   save: 'Save',
