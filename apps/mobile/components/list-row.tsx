@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   padded: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, paddingVertical: 11 },
   columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // No flexShrink: Yoga ignores the flexBasis of a sole child that both grows and shrinks, so nothing would wrap.
+  titles: { flexGrow: 1, maxWidth: '100%' },
   values: { maxWidth: '100%', marginLeft: 'auto' },
 });

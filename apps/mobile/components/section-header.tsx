@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   action: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 7, borderRadius: radius.full },
 });

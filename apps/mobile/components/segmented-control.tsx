@@ -19,6 +19,8 @@ interface SegmentedControlProps<Value extends string> {
   variant?: keyof typeof VARIANT_COLORS;
   /** Divides the track equally instead of by label length. The track needs a width from its parent. */
   hasEqualSegments?: boolean;
+  /** Fits the track to its labels. Set it inside a row, where Yoga gives growing segments the row's whole width. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -28,6 +30,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   variant = 'primary',
   hasEqualSegments,
+  isCompact,
 }: SegmentedControlProps<Value>) {
   const { colors } = useAppTheme();
   const { track, thumb, selectedText } = VARIANT_COLORS[variant];
@@ -48,6 +51,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 5, bottom: 5 }}
             style={[
               styles.segment,
+              !isCompact && styles.growingSegment,
               options.length > 3 && styles.narrowSegment,
               hasEqualSegments && styles.equalSegment,
               isSelected && { backgroundColor: colors[thumb] },
@@ -65,7 +69,8 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs, borderWidth: 1, borderRadius: 19 },
-  segment: { minHeight: 38, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: 15 },
+  segment: { minHeight: 38, justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: 15 },
+  growingSegment: { flexGrow: 1 },
   equalSegment: { flexBasis: 0 },
   narrowSegment: { paddingHorizontal: spacing.xs },
 });

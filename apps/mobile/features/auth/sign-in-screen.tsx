@@ -22,7 +22,7 @@ export function SignInScreen() {
     <WelcomePage
       title={t('auth.signIn.title')}
       message={t('auth.signIn.message')}
-      headerAction={<LanguageSwitch onChange={(language) => void i18n.changeLanguage(language)} />}
+      headerAction={<LanguageSwitch isCompact onChange={(language) => void i18n.changeLanguage(language)} />}
     >
       <SignInForm renderLinks={renderLinks} />
     </WelcomePage>

@@ -10,7 +10,13 @@ const LANGUAGE_OPTIONS: Option<Language>[] = [
   { value: 'af', label: 'Afrikaans' },
 ];
 
-export function LanguageSwitch({ onChange }: { onChange: (language: Language) => void }) {
+export function LanguageSwitch({
+  isCompact,
+  onChange,
+}: {
+  isCompact?: boolean;
+  onChange: (language: Language) => void;
+}) {
   const { t } = useTranslation();
   return (
     <SegmentedControl
@@ -18,6 +24,7 @@ export function LanguageSwitch({ onChange }: { onChange: (language: Language) =>
       options={LANGUAGE_OPTIONS}
       value={useLanguage()}
       onChange={onChange}
+      isCompact={isCompact}
     />
   );
 }

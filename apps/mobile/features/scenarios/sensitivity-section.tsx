@@ -37,6 +37,7 @@ export function SensitivitySection({ projection, grid, stepPercent, onStepChange
         trailing={
           <SegmentedControl
             variant="subtle"
+            isCompact
             label={t('scenarios.grid.step')}
             options={SENSITIVITY_STEP_PERCENTS.map((percent) => ({
               value: String(percent),
