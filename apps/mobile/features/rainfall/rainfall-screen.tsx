@@ -3,7 +3,7 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Farm, Rainfall } from '@/api/records';
+import type { Farm } from '@/api/records';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { MissingRecordPage } from '@/components/page/missing-record';
@@ -13,21 +13,23 @@ import { isDateInSeason } from '@/domain/season';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useSession } from '@/features/session/session-context';
 import { joinDetails } from '@/i18n/labels';
-import { selectRainfallByFarm, selectRainfallById } from '@/store/selectors/farms';
+import { selectRainfallByFarm } from '@/store/selectors/farms';
 import { selectActiveSeason, selectSeasons } from '@/store/selectors/seasons';
 import { RainfallHistory } from './rainfall-history';
 import { selectRainfallFarm } from './selectors';
 
+/** The observation that the editor has just saved. */
+type SavedParams = { savedId?: string; savedDate?: string };
+
 export function RainfallScreen() {
-  const { farmId, savedId } = useLocalSearchParams<{ farmId?: string; savedId?: string }>();
+  const { farmId, savedId, savedDate } = useLocalSearchParams<{ farmId?: string } & SavedParams>();
   const farm = useScreenSelector((state) => selectRainfallFarm(state, farmId));
-  const savedObservation = useScreenSelector((state) => selectRainfallById(state, savedId));
   if (farmId && !farm) return <MissingRecordPage />;
   // The key resets the selected season and the scroll position, so that a saved observation is always in view.
-  return <FarmRainfall key={`${savedId} ${savedObservation?.date}`} farm={farm} savedObservation={savedObservation} />;
+  return <FarmRainfall key={`${savedId} ${savedDate}`} farm={farm} savedId={savedId} savedDate={savedDate} />;
 }
 
-function FarmRainfall({ farm, savedObservation }: { farm?: Farm; savedObservation?: Rainfall }) {
+function FarmRainfall({ farm, savedId, savedDate }: { farm?: Farm } & SavedParams) {
   const { t } = useTranslation();
   const { syncNow } = useSession();
   const observations = useScreenSelector((state) => selectRainfallByFarm(state, farm?.id));
@@ -35,8 +37,8 @@ function FarmRainfall({ farm, savedObservation }: { farm?: Farm; savedObservatio
   const activeSeason = useScreenSelector(selectActiveSeason);
   const [selectedSeasonId, setSelectedSeasonId] = useState<string>();
 
-  const defaultSeason = savedObservation
-    ? [activeSeason, ...seasons].find((candidate) => candidate && isDateInSeason(savedObservation.date, candidate))
+  const defaultSeason = savedDate
+    ? [activeSeason, ...seasons].find((candidate) => candidate && isDateInSeason(savedDate, candidate))
     : activeSeason;
   const season = selectedSeasonId ? seasons.find(({ id }) => id === selectedSeasonId) : defaultSeason;
 
@@ -55,7 +57,7 @@ function FarmRainfall({ farm, savedObservation }: { farm?: Farm; savedObservatio
           observations={observations}
           seasons={seasons}
           season={season}
-          revealedId={savedObservation?.id}
+          revealedId={savedId}
           onSelectSeason={setSelectedSeasonId}
           onImport={openImport}
         />

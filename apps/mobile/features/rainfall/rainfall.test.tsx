@@ -92,6 +92,19 @@ describe('history', () => {
     expect(screen.getAllByTestId('rainfall-row').length).toBeLessThan(30);
   });
 
+  it('stays on an earlier season when the reading just saved in it is deleted', async () => {
+    await renderHistory(buildSampleRecords());
+    await pressButton('Record rain');
+    await pickDate('Date', '2026-08-20');
+    await saveAmount('18');
+
+    await pressButton(/Thu 20 Aug/);
+    await pressButton('Delete rain reading');
+    await pressButton('Delete');
+
+    expect(screen.getByTestId('rainfall-total')).toHaveTextContent('480 mm');
+  });
+
   it('restores a deleted reading with Undo', async () => {
     await renderHistory(buildSampleRecords());
     await pressButton(/Fri 8 Jan/);

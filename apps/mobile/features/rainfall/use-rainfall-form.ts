@@ -67,7 +67,8 @@ export function useRainfallForm(defaultFarm: Farm | undefined, observation: Rain
       const edits: RecordEdit[] = createsFarm ? [{ recordType: 'farm', record: { id: farmId, name: farmName } }] : [];
       edits.push({ recordType: 'rainfall', record: { ...observation, ...values, id: rainfallId, farmId } });
       await saveRecords(edits, t('rainfall.editor.saved', { amount: formatMillimetres(values.mm) }));
-      closeEditor(() => closeToFarmsTab({ pathname: '/rainfall', params: { farmId, savedId: rainfallId } }));
+      const params = { farmId, savedId: rainfallId, savedDate: values.date };
+      closeEditor(() => closeToFarmsTab({ pathname: '/rainfall', params }));
     },
   });
 
