@@ -27,7 +27,7 @@ export function OverheadTotalsCard({ portfolio }: { portfolio: Portfolio }) {
       <GradientFigures
         figures={[
           { label: t('terms.figures.projectedProfit'), value: formatRand(profit), testID: 'profit-before-overheads' },
-          { label: t('overheads.total'), value: formatRand(overheadTotal), testID: 'overhead-total' },
+          { label: t('overheads.title'), value: formatRand(overheadTotal), testID: 'overhead-total' },
         ]}
       />
       {shortfall && <Notice tone="warning" title={t('dashboard.beforeOverheads')} message={shortfall} />}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { joinDetails } from '@/i18n/labels';
@@ -8,16 +8,21 @@ import { useAppTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { useSyncStatus } from './use-sync-status';
 
+/** In a narrower window, measured at the default text size, the prefix would wrap beside the header's actions. */
+const MIN_PREFIX_WINDOW_WIDTH = 375;
+
 /** A page subtitle, such as "All farms · synced", that opens the sync status screen. */
 export function SyncIndicator({ prefix }: { prefix?: string }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
   const { status, label, inlineLabel, icon: Icon } = useSyncStatus();
   const needsAttention = status === 'needsAttention';
   const color = needsAttention ? 'onWarningContainer' : 'onSurfaceVariant';
   // The other two labels need the whole line.
   const isRoutine = status === 'synced' || status === 'syncing';
-  const text = prefix && isRoutine ? joinDetails(prefix, inlineLabel) : label;
+  const fitsPrefix = isRoutine && width / fontScale >= MIN_PREFIX_WINDOW_WIDTH;
+  const text = prefix && fitsPrefix ? joinDetails(prefix, inlineLabel) : label;
   return (
     <Touchable
       aria-label={`${t('sync.title')}: ${text}`}

@@ -3,7 +3,6 @@ import type { Translations } from '../translations';
 export const overheads: Translations['overheads'] = {
   title: 'Oorhoofse koste',
   add: 'Voeg koste by',
-  total: 'Totale oorhoofse koste',
   noCompletePlan: 'Verskyn sodra ’n gewasplan ’n begroting en ’n prys het',
   excludedPlans_one: 'Sonder {{count}} onvolledige plan',
   excludedPlans_other: 'Sonder {{count}} onvolledige planne',

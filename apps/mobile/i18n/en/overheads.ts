@@ -1,7 +1,6 @@
 export const overheads = {
   title: 'Overheads',
   add: 'Add overhead',
-  total: 'Total overheads',
   noCompletePlan: 'Shows once a crop plan has a budget and a price',
   excludedPlans_one: 'Excludes {{count}} incomplete plan',
   excludedPlans_other: 'Excludes {{count}} incomplete plans',
