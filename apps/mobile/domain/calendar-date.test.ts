@@ -1,12 +1,5 @@
-import { execFileSync } from 'node:child_process';
+import { evaluateInTimeZone } from '@/test/time-zone';
 import { getToday } from './calendar-date';
-
-/** Evaluates `expression` in a child process, because a Jest test cannot change its own time zone. */
-function evaluateInTimeZone(timeZone: string, expression: string): string {
-  const script = `const { parseCalendarDate, toCalendarDate } = require('./calendar-date'); ${expression}`;
-  const options = { cwd: __dirname, env: { ...process.env, TZ: timeZone }, encoding: 'utf8' } as const;
-  return execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], options).trim();
-}
 
 afterEach(() => jest.useRealTimers());
 
