@@ -26,9 +26,10 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
         const { container, content } = tones[tone];
         const unbreakableTexts = [value, ...label.split(' ')];
         const textWidths = unbreakableTexts.map((text) => estimateTextWidth(text, MIN_VALUE_FONT_SIZE * fontScale));
-        const minWidth = Math.max(...textWidths) + 2 * TILE_PADDING;
+        // Not minWidth: Yoga would then stretch each wrapped tile to the height of all rows.
+        const flexBasis = Math.max(...textWidths) + 2 * TILE_PADDING;
         return (
-          <View key={label} style={[styles.tile, { minWidth, backgroundColor: colors[container] }]}>
+          <View key={label} style={[styles.tile, { flexBasis, backgroundColor: colors[container] }]}>
             <Text variant="caption" color={content}>
               {label}
             </Text>
@@ -45,7 +46,8 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'space-between',
     paddingHorizontal: TILE_PADDING,
     paddingVertical: spacing.sm,

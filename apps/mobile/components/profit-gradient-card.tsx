@@ -59,6 +59,12 @@ export function GradientFigures({ figures }: { figures: { label: string; value: 
 
 const styles = StyleSheet.create({
   details: { gap: spacing.md, marginTop: spacing.md, paddingTop: spacing.md, borderTopWidth: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   figure: { minWidth: '48%', maxWidth: '100%' },
 });

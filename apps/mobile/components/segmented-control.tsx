@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, spacing } from '@/theme/tokens';
 import type { Option } from './chip';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -57,7 +57,12 @@ export function SegmentedControl<Value extends string>({
               isSelected && { backgroundColor: colors[thumb] },
             ]}
           >
-            <Text variant="label" color={isSelected ? selectedText : 'onSurface'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? selectedText : 'onSurface'}
+              align="center"
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -68,7 +68,7 @@ function VersionTile({ tone, label, value }: { tone: Tone; label: string; value:
 
 const styles = StyleSheet.create({
   difference: { gap: 6 },
-  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  versions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
   version: {
     minWidth: '48%',
     maxWidth: '100%',
