@@ -28,13 +28,14 @@ it.each([
 it('shares a file with its content and MIME type', async () => {
   await nativeDocuments.shareFile({ baseName: 'Rain', extension: 'csv', content: 'Date,mm' });
 
-  const file = new File(Paths.cache, 'Rain.csv');
+  const file = new File(Paths.cache, 'documents/Rain.csv');
   expect(shareAsync).toHaveBeenLastCalledWith(file.uri, { mimeType: 'text/csv' });
   expect(await file.text()).toBe('Date,mm');
 });
 
 it('replaces an earlier PDF of the same name', async () => {
-  const expectedUri = writeCacheFile('Report.pdf', 'previous');
+  await nativeDocuments.shareFile({ baseName: 'Report', extension: 'pdf', content: 'previous' });
+  const expectedUri = new File(Paths.cache, 'documents/Report.pdf').uri;
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: writeCacheFile('print.pdf', 'current'), numberOfPages: 1 });
 
   await nativeDocuments.sharePdf({ baseName: 'Report', html: '<p></p>' });
@@ -48,6 +49,17 @@ it('reads the size of a picked file whose provider omits it', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 
   await expect(nativeDocuments.pickFile()).resolves.toMatchObject({ name: 'rain.csv', byteCount: 7 });
+});
+
+it('deletes shared and picked files', async () => {
+  const asset = { name: 'rain.csv', uri: writeCacheFile('picked.csv', 'Date,mm'), lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  await nativeDocuments.pickFile();
+  await nativeDocuments.shareFile({ baseName: 'Rain', extension: 'csv', content: 'Date,mm' });
+
+  await nativeDocuments.deleteCachedFiles();
+
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 it('resolves to null when the picker is cancelled', async () => {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { A4_PAGE, buildFileName, MIME_TYPES, type FileExtension } from './document-formats';
@@ -30,6 +30,8 @@ export interface Documents {
   sharePdf(pdf: SharedPdf): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copies that sharing and picking have left on the phone. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 // Android's providers report CSV as text/csv, text/comma-separated-values, text/plain or one of the next three types.
@@ -42,10 +44,16 @@ const PICKER_MIME_TYPES = [
   MIME_TYPES.xlsx,
 ];
 
+function ensureCacheDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'documents');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
 export const nativeDocuments: Documents = {
   // A shared file stays in the cache directory, because an Android target can read it after the sheet closes.
   async shareFile({ baseName, extension, content }) {
-    const file = new File(Paths.cache, buildFileName(baseName, extension));
+    const file = new File(ensureCacheDirectory(), buildFileName(baseName, extension));
     file.write(content);
     await shareAsync(file.uri, { mimeType: MIME_TYPES[extension] });
   },
@@ -55,7 +63,7 @@ export const nativeDocuments: Documents = {
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
     // Without textZoom, Android's WebView applies the system font scale to the document.
     const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
-    const file = new File(Paths.cache, buildFileName(baseName, 'pdf'));
+    const file = new File(ensureCacheDirectory(), buildFileName(baseName, 'pdf'));
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: MIME_TYPES.pdf });
   },
@@ -63,8 +71,11 @@ export const nativeDocuments: Documents = {
   async pickFile() {
     const asset = (await getDocumentAsync({ type: PICKER_MIME_TYPES })).assets?.[0];
     if (!asset) return null;
-    // Some Android providers omit asset.size, so the size is read from the cached copy.
     const file = new File(asset.uri);
+    await file.move(ensureCacheDirectory(), { overwrite: true });
+    // Some Android providers omit asset.size, so the size is read from the cached copy.
     return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
   },
+
+  deleteCachedFiles: async () => ensureCacheDirectory().delete(),
 };

@@ -21,4 +21,7 @@ export const browserDocuments: Documents = {
     if (!file) return null;
     return { name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
   },
+
+  /** The page keeps no copies. */
+  deleteCachedFiles: async () => undefined,
 };

@@ -1,10 +1,12 @@
 import { Redirect } from 'expo-router';
+import { useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 import { SignInBanner } from '@/features/auth/sign-in-banner';
 import { useAccountLanguage } from '@/features/language/use-account-language';
 import { UserSessionProvider, useSessionState } from '@/features/session/session-context';
 import { FirstSyncScreen } from '@/features/sync-status/first-sync-screen';
 import { useOfflineSyncToast } from '@/features/sync-status/use-offline-sync-toast';
+import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsFirstPullComplete } from '@/store/sync-selectors';
 import { SignedInStack } from './signed-in-stack';
@@ -24,9 +26,13 @@ export function SignedInLayout() {
 }
 
 function SignedInNavigator() {
+  const { documents } = useServices();
   const isFirstPullComplete = useAppSelector(selectIsFirstPullComplete);
   useAccountLanguage();
   useOfflineSyncToast();
+
+  // Exported and imported files hold the user's records, so they end with the session. A failure must not block that.
+  useEffect(() => () => void documents.deleteCachedFiles().catch(() => undefined), [documents]);
 
   // Totals from a partial download would be wrong, on any route.
   if (!isFirstPullComplete) return <FirstSyncScreen />;

@@ -7,6 +7,7 @@ export function createFakeDocuments() {
     shareFile: jest.fn<Promise<void>, [SharedFile]>().mockResolvedValue(),
     sharePdf: jest.fn<Promise<void>, [SharedPdf]>().mockResolvedValue(),
     pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),
+    deleteCachedFiles: jest.fn<Promise<void>, []>().mockResolvedValue(),
   } satisfies Documents;
 }
 
