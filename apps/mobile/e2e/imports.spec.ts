@@ -32,5 +32,5 @@ test('a messy rainfall file is imported and synced, and adds nothing the second 
   await page.goto(path);
   await pickFile(page, 'Choose a file', 'Reën.csv', RAINFALL_FILE);
   await expect(getText(page, 'Nothing new to add')).toBeVisible();
-  await expect(getText(page, 'Already saved (2)')).toBeVisible();
+  await expect(getText(page, 'Existing (2)')).toBeVisible();
 });

@@ -6,7 +6,8 @@ import type { NumberFormats } from './questions';
 import type { TableRow } from './read-table';
 
 type CellErrorCause =
-  | { code: 'empty' | 'invalidDate' | 'futureDate' | 'unspecificCrop'; column: Column }
+  | { code: 'empty' | 'futureDate' | 'unspecificCrop'; column: Column }
+  | { code: 'invalidDate'; column: DateColumn }
   | { code: 'tooLong'; column: Column; maxLength: number }
   | { code: 'invalidNumber'; column: NumberColumn; result: Exclude<DecimalInputResult, { status: 'valid' }> };
 

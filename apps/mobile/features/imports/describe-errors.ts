@@ -41,8 +41,10 @@ function describeCellError(error: CellError, { t, formatter }: LabelContext): st
       return quoteCell(t('validation.tooLong', { maxLength: error.maxLength }));
     case 'invalidNumber':
       return quoteCell(describeDecimalError(error.result, NUMBER_COLUMNS[error.column].limits, t, formatter));
+    case 'invalidDate':
+      return quoteCell(t('imports.rowErrors.invalidDate', { example: t(`imports.columns.${error.column}.example`) }));
     default:
-      return quoteCell(t(`imports.rowErrors.${error.code}`, { example: t(`imports.columns.${error.column}.example`) }));
+      return quoteCell(t(`imports.rowErrors.${error.code}`));
   }
 }
 

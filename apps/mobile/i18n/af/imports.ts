@@ -33,7 +33,7 @@ export const imports: Translations['imports'] = {
       label: 'Voeg by plaas',
       create: 'Nuwe plaas',
       proposed: 'Jy het nog geen plaas nie, so dié een word saam met die rye gestoor. Jy kan die naam later verander.',
-      sourceHint: 'Die lêer het ’n plaaskolom. Voer een plaas op ’n slag in.',
+      sourceHint: 'Die lêer het ’n plaaskolom. Kies ’n naam daaruit, of kies ’n ander plaas hier bo.',
       excluded_one:
         '{{number}} ry is vir ’n ander plaas en word uitgelaat. Kies daardie plaas hier bo om dit in te voer.',
       excluded_other:
@@ -43,7 +43,7 @@ export const imports: Translations['imports'] = {
       label: 'Voeg by seisoen',
       create: 'Nuwe seisoen',
       proposed: 'Jy het nog geen seisoen nie, so dié een word saam met die rye gestoor. Jy kan dit later verander.',
-      sourceHint: 'Die lêer het ’n seisoenkolom. Voer een seisoen op ’n slag in.',
+      sourceHint: 'Die lêer het ’n seisoenkolom. Kies ’n naam daaruit, of kies ’n ander seisoen hier bo.',
       excluded_one:
         '{{number}} ry is vir ’n ander seisoen en word uitgelaat. Kies daardie seisoen hier bo om dit in te voer.',
       excluded_other:
@@ -51,8 +51,8 @@ export const imports: Translations['imports'] = {
     },
   },
   columns: {
-    farm: { name: 'Plaas', example: 'Rietfontein' },
-    season: { name: 'Seisoen', example: '2026/27' },
+    farm: { name: 'Plaas' },
+    season: { name: 'Seisoen' },
     date: { name: 'Datum', example: '2025-10-25' },
     mm: { name: 'Reën (mm)', example: '12,5' },
     note: { name: 'Nota', example: 'Sagte reën' },
@@ -121,7 +121,7 @@ export const imports: Translations['imports'] = {
     ignoredColumns: 'Kolomme wat nie ingevoer word nie: {{names}}',
     rows: 'Rye',
     row: 'Ry {{rowNumber}}',
-    groups: { added: 'Nuut ({{number}})', existing: 'Reeds gestoor ({{number}})', rejected: 'Probleme ({{number}})' },
+    groups: { added: 'Nuut ({{number}})', existing: 'Bestaande ({{number}})', rejected: 'Probleme ({{number}})' },
     confirm: 'Voeg {{records}} by',
     saved: '{{records}} bygevoeg',
   },
@@ -133,7 +133,7 @@ export const imports: Translations['imports'] = {
     extraCells: 'Het meer waardes as opskrifte. ’n Komma het dalk ’n getal of naam verdeel.',
     totalRow: 'Dit is ’n totaal, so dit word nie ingevoer nie',
     repeated: 'Staan reeds in ry {{firstRowNumber}}',
-    conflict: 'Verskil van wat gestoor is, wat net so bly: {{saved}}',
+    conflict: 'Jy het reeds {{saved}}. Dié ry verskil, so dit word uitgelaat.',
     overDailyLimit: 'Dit sal die dag op {{total}} te staan bring. Die perk is {{limit}} per dag.',
   },
 };
