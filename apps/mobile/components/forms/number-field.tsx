@@ -1,4 +1,5 @@
 import Diff from 'lucide-react-native/icons/diff';
+import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,10 @@ type NumberFieldProps<Values extends FieldValues, Output> = TextFieldProps<Value
   unit?: string;
 };
 
+const MIN_GROUPED_VALUE = 1000;
+
+const removeGroupSeparators = (text: string) => text.replace(/\u00a0/g, '');
+
 /** Holds the typed text. The form's schema converts it, through `createDecimalSchema` with the same `limits`. */
 export function NumberField<Values extends FieldValues, Output>({
   limits,
@@ -27,6 +32,10 @@ export function NumberField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control: props.control, name: props.name });
   const text: string = field.value;
   const result = parseDecimalInput(text, limits);
+  // Group separators are for display only, so a digit typed into "3 400" is valid and the cursor stays in position.
+  const [editedText, setEditedText] = useState('');
+  const isGrouped = result.status === 'valid' && Math.abs(result.value) >= MIN_GROUPED_VALUE;
+  const groupedText = isGrouped ? formatDecimal(result.value) : text;
 
   function replaceText(newText: string) {
     if (newText === text) return;
@@ -44,7 +53,14 @@ export function NumberField<Values extends FieldValues, Output>({
         keyboardType="decimal-pad"
         // The default label of the button above the iOS number pad is always English.
         inputAccessoryViewButtonLabel={t(props.returnKeyType === 'done' ? 'common.done' : 'common.next')}
+        displayText={removeGroupSeparators(editedText) === text ? editedText : groupedText}
+        toFormValue={removeGroupSeparators}
+        onChangeText={(newText) => {
+          setEditedText(newText);
+          props.onChangeText?.(removeGroupSeparators(newText));
+        }}
         onBlur={(event) => {
+          setEditedText('');
           if (result.status === 'valid') replaceText(formatInputValue(result.value));
           props.onBlur?.(event);
         }}

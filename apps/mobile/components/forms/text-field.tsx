@@ -6,15 +6,24 @@ import { TextInput, type TextInputProps } from './text-input';
 export type TextFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
   Omit<TextInputProps, 'value' | 'ref' | 'hasError'>;
 
+interface DisplayProps {
+  /** Shown instead of the form value. */
+  displayText?: string;
+  /** Converts the input's edited text to the form value. */
+  toFormValue?: (text: string) => string;
+}
+
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
+  displayText,
+  toFormValue = (text) => text,
   onChangeText,
   onBlur,
   ...inputProps
-}: TextFieldProps<Values, Output>) {
+}: TextFieldProps<Values, Output> & DisplayProps) {
   const {
     field: { ref, ...field },
     fieldState: { error },
@@ -25,10 +34,10 @@ export function TextField<Values extends FieldValues, Output>({
         aria-label={label}
         {...inputProps}
         ref={ref}
-        value={field.value}
+        value={displayText ?? field.value}
         hasError={error !== undefined}
         onChangeText={(text) => {
-          field.onChange(text);
+          field.onChange(toFormValue(text));
           onChangeText?.(text);
         }}
         onBlur={(event) => {

@@ -80,7 +80,7 @@ it('keeps a typed price with its crop after going back and unticking another cro
   await pressByRole('checkbox', /Damland/);
   await pressButton('Next');
 
-  expect(screen.getByLabelText('Plan price, Soybeans')).toHaveDisplayValue('7300');
+  expect(screen.getByLabelText('Plan price, Soybeans')).toHaveDisplayValue('7 300');
 });
 
 it('refuses an increase that takes a cost above its limit', async () => {
