@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 export function openBudgetCopy(planId: string, direction: 'from' | 'onto'): void {
-  router.push({ pathname: '/copy-budget', params: { planId, direction } });
+  router.navigate({ pathname: '/copy-budget', params: { planId, direction } });
 }
 
 export function openCostLineEditor(planId: string, costLineId?: string): void {
-  router.push({ pathname: '/cost-line-editor', params: { planId, ...(costLineId && { costLineId }) } });
+  router.navigate({ pathname: '/cost-line-editor', params: { planId, ...(costLineId && { costLineId }) } });
 }

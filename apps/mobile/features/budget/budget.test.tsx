@@ -69,6 +69,16 @@ describe('the mode switch', () => {
     expect(api.getRecords('budget')).toMatchObject([{ mode: 'combined' }]);
   });
 
+  it('keeps the combined profit after the usual lines are added without amounts', async () => {
+    await renderBudget();
+    await pressTab('Itemised');
+
+    await pressButton('Add the usual costs');
+
+    expect(screen.getByRole('button', { name: /^Seed/ })).toBeOnTheScreen();
+    expect(screen.getByTestId('plan-profit')).toHaveTextContent('R600 000.00');
+  });
+
   it('stores a complete mode and keeps the values of the other', async () => {
     const { api } = await renderBudget({ costLine: [buildCostLine()] });
 
@@ -89,7 +99,18 @@ describe('the combined amount', () => {
     await pressButton('Keep editing');
     await pressButton('Your cost per hectare is not saved yet.');
 
-    expect(screen.getByLabelText('Cost per hectare')).toHaveDisplayValue('19000');
+    expect(screen.getByLabelText('Cost per hectare')).toHaveDisplayValue('19 000');
+  });
+
+  it('accepts the deletion of a digit from its grouped text', async () => {
+    const { api } = await renderBudget();
+    const groupedText: string = screen.getByLabelText('Cost per hectare').props.value;
+
+    await fillInput('Cost per hectare', groupedText.slice(0, -1));
+    await pressButton('Save budget');
+
+    expect(screen.getByLabelText('Cost per hectare')).toHaveDisplayValue('1 800');
+    expect(api.getRecords('budget')).toMatchObject([{ combinedPerHa: 1800 }]);
   });
 
   it('follows another phone while nothing is typed', async () => {
@@ -98,7 +119,7 @@ describe('the combined amount', () => {
     api.seedRecords({ budget: [buildBudget({ combinedPerHa: 17000, updatedAt: '2027-01-09T08:00:00.000Z' })] });
     await triggerSync();
 
-    expect(screen.getByLabelText('Cost per hectare')).toHaveDisplayValue('17000');
+    expect(screen.getByLabelText('Cost per hectare')).toHaveDisplayValue('17 000');
   });
 });
 

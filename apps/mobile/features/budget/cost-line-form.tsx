@@ -24,7 +24,7 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { selectInputPricesBySeason } from '@/store/selectors/season-costs';
 import { spacing } from '@/theme/tokens';
 import { CostEntryFields } from './cost-entry-fields';
-import { buildCostLineEdits } from './cost-line-edits';
+import { buildItemisedBudgetEdits } from './cost-line-edits';
 import { CostLinePreview } from './cost-line-preview';
 import { createCostLineSchema, toCostLine, toCostLineValues, type CostLineOutput } from './cost-line-schema';
 
@@ -52,12 +52,12 @@ export function CostLineForm({ summary, line, isNew, continuation }: CostLineFor
   function buildEdits(values: CostLineOutput, name: string): RecordEdit[] {
     const editedLine = toCostLine(values, line);
     if (values.entry !== 'qtyPrice' || !values.addsToPriceList || values.unitPrice === null) {
-      return buildCostLineEdits(summary, [editedLine]);
+      return buildItemisedBudgetEdits(summary, [editedLine]);
     }
     const { category, unitPrice: price, pricing } = values;
     return [
       { recordType: 'farmInputPrice', record: { id: newInputPriceId, seasonId, name, category, price, ...pricing } },
-      ...buildCostLineEdits(summary, [{ ...editedLine, inputPriceId: newInputPriceId }]),
+      ...buildItemisedBudgetEdits(summary, [{ ...editedLine, inputPriceId: newInputPriceId }]),
     ];
   }
 

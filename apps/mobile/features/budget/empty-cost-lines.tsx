@@ -12,7 +12,7 @@ import { useAppStore } from '@/store/hooks';
 import { selectCostLinesByPlan } from '@/store/selectors/budgets';
 import { spacing } from '@/theme/tokens';
 import { CopyFromButton } from './budget-copy-actions';
-import { buildCostLineEdits } from './cost-line-edits';
+import { buildCostLineEdit, buildItemisedBudgetEdits } from './cost-line-edits';
 
 /** The ways to start an itemised budget. */
 export function EmptyCostLines({ summary }: { summary: PlanSummary }) {
@@ -30,7 +30,11 @@ export function EmptyCostLines({ summary }: { summary: PlanSummary }) {
       budgetId: plan.id,
       label: name ? t(`budget.usualCosts.${name}`) : '',
     }));
-    saveRecordsInBackground(buildCostLineEdits(summary, lines));
+    // These lines have no amounts, so a combined amount stays in use until one of them is saved.
+    const hasCombinedAmount = Boolean(summary.budget?.combinedPerHa);
+    saveRecordsInBackground(
+      hasCombinedAmount ? lines.map(buildCostLineEdit) : buildItemisedBudgetEdits(summary, lines),
+    );
   }
 
   return (
