@@ -20,7 +20,10 @@ export function getCostLineName({ category, label }: Pick<CostLine, 'category' |
   return label || t(`terms.costCategories.${category}`);
 }
 
-export function getCategoryCostName({ category, label }: CategoryCost, t: TFunction): string {
+export function getCategoryCostName(
+  { category, label }: Pick<CategoryCost, 'category' | 'label'>,
+  t: TFunction,
+): string {
   return category === 'combined' ? t('dashboard.costs.combined') : getCostLineName({ category, label: label ?? '' }, t);
 }
 

@@ -63,8 +63,9 @@ captureScreens([
   {
     name: 'summary-filter',
     path: SUMMARY_PATH,
-    records,
-    prepare: (page, t) => openDropdown(page, t('summary.filters.fieldKeys')),
+    // A menu closes when the viewport is resized, so the content must fit the initial one.
+    records: emptySeason,
+    prepare: (page, t) => openDropdown(page, t('summary.filters.seasonIds')),
   },
   {
     name: 'summary-none-ticked',

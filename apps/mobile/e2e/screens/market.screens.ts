@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Quote } from '@/api/records';
 import { buildCostLine, buildCustomSiloBasis, buildId, PLAN_ID } from '@/test/factories';
 import { buildExtremeRecords, buildSampleRecords, SUNFLOWER_PLAN_ID } from '@/test/sample-records';
-import { fillInput, getText, pressButton, selectOption } from '../support/actions';
+import { fillInput, getText, openDropdown, pressButton, selectOption } from '../support/actions';
 import { captureScreens } from '../support/capture-screens';
 import { QUOTES_URL, serveQuotes } from '../support/market';
 
@@ -55,6 +55,17 @@ captureScreens([
     records,
     setUp,
     prepare: (page, t) => selectOption(page, t('market.pocket.silo'), 'Reitz'),
+  },
+  {
+    name: 'silo-search',
+    path: pocketPricePath,
+    records,
+    setUp,
+    async prepare(page, t) {
+      await openDropdown(page, t('market.pocket.silo'));
+      await pressButton(page, t('common.silo.search'));
+      await page.getByRole('searchbox').fill('beth');
+    },
   },
   {
     name: 'pocket-price-deductions-editor',

@@ -136,7 +136,7 @@ export function ContractEditor({ contract, proposedSeason }: ContractEditorProps
           limits={limits.Contract.tonnes}
         />
         <ExcessTonnesNotice form={form} contractId={contractId} />
-        <LockedPriceField form={form} />
+        <LockedPriceField form={form} season={season} />
         <FieldRow>
           <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />
           <DateField control={control} name="deliveryMonth" label={t('contracts.editor.deliveryMonth')} isMonthOnly />

@@ -13,6 +13,7 @@ import { PageList } from '@/components/page/page-content';
 import { groupBy } from '@/domain/collections';
 import { findDuplicateReferenceIds, getContractScope } from '@/domain/contract';
 import { getCropKey } from '@/domain/crop';
+import { openNewPlanEditor } from '@/features/plans/plan-routes';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useSession } from '@/features/session/session-context';
 import { getSiloName, selectSilos } from '@/features/silos/silo-reference';
@@ -67,13 +68,16 @@ function ContractRow({ contract, isCropShown }: { contract: Contract; isCropShow
   const { formatTonnes, formatRandPerTonne, formatMonth } = useFormatter();
   const siloName = getSiloName(contract, useAppSelector(selectSilos));
   const unbreakableMonth = formatMonth(contract.deliveryMonth).replace(' ', '\u00a0');
-  const cropName = isCropShown && getCropName(contract, t);
+  const subtitleLines = [
+    joinDetails(isCropShown && getCropName(contract, t), contract.buyer),
+    joinDetails(siloName, unbreakableMonth),
+  ];
   return (
     <ListRow
       testID="contract-row"
       leading={isCropShown ? <CropTile crop={contract.crop} /> : <IconTile icon={FilePenLine} tone="warning" />}
       title={contract.reference}
-      subtitle={joinDetails(cropName, contract.buyer, siloName, unbreakableMonth)}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       value={formatTonnes(contract.tonnes)}
       valueCaption={formatRandPerTonne(contract.lockedPrice)}
       onPress={() => router.navigate({ pathname: '/contract-editor', params: { contractId: contract.id } })}
@@ -97,7 +101,7 @@ function ContractFlags({ contract, isDuplicate, cropPlanCount }: ContractFlagsPr
     <View style={styles.flags}>
       {isDuplicate && <Notice tone="warning" message={t('contracts.flags.duplicate')} />}
       {isUnplanned && (
-        <Notice tone="info" message={t('contracts.flags.unplanned')} onPress={() => router.navigate('/plan-editor')} />
+        <Notice tone="info" message={t('contracts.flags.unplanned')} onPress={() => openNewPlanEditor(contract)} />
       )}
       {isLinkable && (
         <Notice

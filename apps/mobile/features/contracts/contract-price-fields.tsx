@@ -1,43 +1,37 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
-import { NumberField } from '@/components/forms/number-field';
+import type { RecordDraft } from '@/api/records';
 import { parseValidDecimal } from '@/domain/decimal-input';
 import { sumContracts } from '@/domain/sales';
 import { PreviewRow } from '@/features/budget/preview-row';
-import { PriceCalculatorAction } from '@/features/market/price-calculator-action';
+import { FarmPriceField } from '@/features/market/farm-price-field';
 import { useFormatter } from '@/i18n/use-formatter';
 import type { ContractForm } from './contract-schema';
 
-export function LockedPriceField({ form: { control, setValue } }: { form: ContractForm }) {
+interface LockedPriceFieldProps {
+  form: ContractForm;
+  season: RecordDraft<'season'> | undefined;
+}
+
+export function LockedPriceField({ form: { control, setValue }, season }: LockedPriceFieldProps) {
   const { t } = useTranslation();
-  const { formatInputValue } = useFormatter();
-  const [seasonId, crop, cropLabel, silo, scope, cropPlanId] = useWatch({
+  const [crop, cropLabel, silo, scope, cropPlanId] = useWatch({
     control,
-    name: ['seasonId', 'crop', 'cropLabel', 'silo', 'scope', 'cropPlanId'],
+    name: ['crop', 'cropLabel', 'silo', 'scope', 'cropPlanId'],
   });
   return (
-    <>
-      <NumberField
-        control={control}
-        name="lockedPrice"
-        label={t('terms.figures.lockedPrice')}
-        hint={t('terms.farmPriceHint')}
-        unit={t('terms.units.randPerTonne')}
-        limits={limits.Contract.lockedPrice}
-        returnKeyType="done"
-      />
-      <PriceCalculatorAction
-        crop={{ crop, cropLabel }}
-        silo={silo}
-        seasonId={seasonId}
-        planId={scope === 'plan' ? cropPlanId : null}
-        onApply={(calculatedPrice) => {
-          setValue('lockedPrice', formatInputValue(calculatedPrice.price), { shouldDirty: true, shouldValidate: true });
-          setValue('silo', calculatedPrice.silo, { shouldDirty: true });
-        }}
-      />
-    </>
+    <FarmPriceField
+      control={control}
+      name="lockedPrice"
+      label={t('terms.figures.lockedPrice')}
+      limits={limits.Contract.lockedPrice}
+      cropValues={{ crop, cropLabel }}
+      silo={silo}
+      season={season}
+      planId={scope === 'plan' ? cropPlanId : undefined}
+      onApply={(calculatedPrice) => setValue('silo', calculatedPrice.silo, { shouldDirty: true })}
+    />
   );
 }
 

@@ -148,6 +148,14 @@ describe('the list', () => {
     expect(screen.getAllByText(/^Another contract has this reference/)).toHaveLength(2);
   });
 
+  it('opens a new plan with the crop of a contract that has none', async () => {
+    await renderContracts(LIST_PATH, [buildContract({ crop: 'other', cropLabel: 'Dry beans', cropPlanId: null })]);
+
+    await pressButton(/Add a plan for this crop/);
+
+    expect(screen.getByLabelText('Crop name')).toHaveDisplayValue('Dry beans');
+  });
+
   it('links a contract that applies to no plan, after showing the new profit', async () => {
     const { api } = await renderContracts(LIST_PATH, [buildContract({ cropPlanId: null })]);
     await pressButton(/Link it to your plans/);

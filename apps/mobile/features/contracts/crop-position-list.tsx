@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowCard } from '@/components/card';
-import { CropTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { CropPosition } from '@/domain/crop-position';
-import { getCropName } from '@/i18n/labels';
+import { CropRow } from '@/features/crops/crop-row';
 import { useFormatter } from '@/i18n/use-formatter';
 import { spacing } from '@/theme/tokens';
 import { OverMarketedNotice, PercentMarketedBadge, PositionBar } from './position-bar';
@@ -30,10 +28,8 @@ export function CropPositionList({ positions, onSelect }: CropPositionListProps)
             onPress={() => onSelect(position.cropKey)}
             style={styles.row}
           >
-            <ListRow
-              isFlush
-              leading={<CropTile crop={position.crop} />}
-              title={getCropName(position, t)}
+            <CropRow
+              crop={position}
               subtitle={t('contracts.position.progress', {
                 marketed: formatTonnes(position.marketedTonnes),
                 expected: formatTonnes(position.productionTonnes),

@@ -34,6 +34,13 @@ export function PlanContractsTab({ summary }: { summary: PlanSummary }) {
   const openCropContracts = () =>
     router.dismissTo({ pathname: '/market', params: { view: 'contracts', cropKey: getCropKey(plan) } });
 
+  const hasLinkedContracts = linkedContracts.length > 0;
+  const revenueSection = (
+    <>
+      <SectionHeader title={t('contracts.plan.revenueTitle')} />
+      <RevenueCard projection={projection} />
+    </>
+  );
   const header = (
     <>
       {summary.contracts.length > 0 ? (
@@ -66,19 +73,22 @@ export function PlanContractsTab({ summary }: { summary: PlanSummary }) {
           />
         </RowCard>
       )}
-      {linkedContracts.length > 0 && <SectionHeader title={t('contracts.count', { count: linkedContracts.length })} />}
-    </>
-  );
-  const footer = (
-    <>
-      <SectionHeader title={t('contracts.plan.revenueTitle')} />
-      <RevenueCard projection={projection} />
+      {hasLinkedContracts ? (
+        <SectionHeader title={t('contracts.count', { count: linkedContracts.length })} />
+      ) : (
+        revenueSection
+      )}
     </>
   );
 
   return (
     <>
-      <ContractList seasonId={plan.seasonId} contracts={linkedContracts} header={header} footer={footer} />
+      <ContractList
+        seasonId={plan.seasonId}
+        contracts={linkedContracts}
+        header={header}
+        footer={hasLinkedContracts && revenueSection}
+      />
       <PageFooter>
         <Button
           icon={Plus}

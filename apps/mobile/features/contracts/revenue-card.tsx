@@ -30,7 +30,7 @@ export function RevenueCard({ projection }: { projection: Projection }) {
           subtitle={
             pricePerTonne
               ? describeSale(unsoldTonnes, pricePerTonne)
-              : t('contracts.plan.needsPrice', { tonnes: formatTonnes(unsoldTonnes) })
+              : t('scenarios.unpricedTonnes', { tonnes: formatTonnes(unsoldTonnes) })
           }
           subtitleColor={pricePerTonne ? undefined : 'onWarningContainer'}
           value={formatRand(unsoldRevenue)}

@@ -7,8 +7,8 @@ import type { Portfolio } from '@/domain/portfolio';
 import { getCropName, getPlanName, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 
-function openContracts(): void {
-  router.navigate('/market?view=contracts');
+function openCropContracts({ cropKey }: CropPosition): void {
+  router.navigate({ pathname: '/market', params: { view: 'contracts', cropKey } });
 }
 
 export function ContractNotices({ portfolio: { cropPositions, unlinkedTonnes } }: { portfolio: Portfolio }) {
@@ -25,7 +25,7 @@ export function ContractNotices({ portfolio: { cropPositions, unlinkedTonnes } }
           icon={Unlink}
           title={t('dashboard.contracts.unlinkedTitle', { tonnes: formatTonnes(unlinkedTonnes) })}
           message={t('dashboard.contracts.unlinkedMessage')}
-          onPress={openContracts}
+          onPress={() => router.navigate('/market?view=contracts')}
         />
       )}
     </>
@@ -46,7 +46,14 @@ function OverMarketedNotice({ position }: { position: CropPosition }) {
 
   if (position.isOverMarketed) {
     const title = t('dashboard.contracts.overMarketedTitle', { name: getCropName(position, t) });
-    return <Notice tone="error" title={title} message={describeTonnes(position)} onPress={openContracts} />;
+    return (
+      <Notice
+        tone="error"
+        title={title}
+        message={describeTonnes(position)}
+        onPress={() => openCropContracts(position)}
+      />
+    );
   }
 
   const [summary, ...otherSummaries] = position.summaries.filter(({ projection }) => projection.isOverMarketed);

@@ -28,10 +28,8 @@ export function MarketScreen() {
   const addContract = () => router.navigate({ pathname: '/contract-editor', params: { cropKey } });
 
   function describeFeed(): string {
-    const { quotes, fetchedAt, isRefreshing } = feed;
-    const source = quotes.some(({ isSample }) => isSample)
-      ? t('market.quotes.sampleSource')
-      : t('market.quotes.source');
+    const { quotes, hasSamples, fetchedAt, isRefreshing } = feed;
+    const source = hasSamples ? t('market.quotes.sampleSource') : t('market.quotes.source');
     if (isRefreshing) return joinDetails(source, t('market.quotes.updating'));
     if (fetchedAt === null || quotes.length === 0) return source;
     const time = isToday(fetchedAt) ? formatTime(fetchedAt) : formatDateTime(fetchedAt);

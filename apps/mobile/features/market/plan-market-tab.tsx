@@ -24,7 +24,7 @@ export function PlanMarketTab({ summary }: { summary: PlanSummary }) {
         <PlanPriceRow plan={plan} valueVariant="title" />
       </RowCard>
       <SectionHeader
-        title={t('market.quotes.source')}
+        title={feed.hasSamples ? t('market.quotes.sampleSource') : t('market.quotes.source')}
         action={{ label: t('market.quotes.refresh'), onPress: feed.refreshQuotes }}
       />
     </PlanPriceForm>

@@ -7,6 +7,7 @@ import { Select } from '@/components/forms/select';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page/page';
+import { openNewPlanEditor } from '@/features/plans/plan-routes';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { hasSilo, selectUsedSilos } from '@/features/silos/silo-reference';
 import { joinDetails } from '@/i18n/labels';
@@ -69,7 +70,7 @@ export function PocketPriceScreen() {
             onChange={setSelectedPlanId}
           />
         ) : (
-          <Notice tone="info" message={t('market.plan.none')} onPress={() => router.navigate('/plan-editor')} />
+          <Notice tone="info" message={t('market.plan.none')} onPress={() => openNewPlanEditor({ crop })} />
         )}
       </PlanPriceForm>
     </Page>

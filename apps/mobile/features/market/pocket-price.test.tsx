@@ -155,7 +155,28 @@ describe('the price calculator', () => {
     await pressButton('Work it out from SAFEX');
     await pressButton('Use this price');
 
-    expect(screen.getByLabelText('Locked price')).toHaveDisplayValue('3850');
+    expect(screen.getByLabelText('Locked price')).toHaveDisplayValue('3 850');
+  });
+
+  it('uses the harvest quote of a season that the form has not saved yet', async () => {
+    const quotes = [buildQuote(), buildQuote({ contractMonth: '2028-07', price: 4500 })];
+    await renderScreen(`/plan-editor?duplicateOfId=${PLAN_ID}`, {}, { quotes });
+    await selectOption('Season', '2027/28 (new)');
+
+    await pressButton('Work it out from SAFEX');
+    await pressButton('Use this price');
+
+    expect(screen.getByText('R2 520 000.00 revenue')).toBeOnTheScreen();
+  });
+
+  it('is not offered for another crop until that crop has a name', async () => {
+    await renderScreen('/contract-editor');
+    await selectOption('Crop', 'Other');
+    expect(screen.queryByText('Work it out from SAFEX')).not.toBeOnTheScreen();
+
+    await fillInput('Crop name', 'Dry beans');
+
+    expect(screen.getByText('Work it out from SAFEX')).toBeOnTheScreen();
   });
 
   it('works from a typed price with no quotes, silos or published basis', async () => {
@@ -171,7 +192,7 @@ describe('the price calculator', () => {
     await pressButton('Save');
     await pressButton('Use this price');
 
-    expect(screen.getByLabelText('Locked price')).toHaveDisplayValue('3900.5');
+    expect(screen.getByLabelText('Locked price')).toHaveDisplayValue('3 900.5');
     expect(screen.getByRole('button', { name: 'Delivery silo: Oom Piet se meul' })).toBeOnTheScreen();
   });
 });

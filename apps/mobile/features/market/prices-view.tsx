@@ -54,7 +54,7 @@ export function PricesView({ feed }: { feed: QuoteFeed }) {
       {quotes.length > 0 && (
         <>
           <QuoteStatusNotice feed={feed} />
-          {quotes.some(({ isSample }) => isSample) && <SampleNotice />}
+          {feed.hasSamples && <SampleNotice />}
           {groupQuotesByCommodity(quotes, plannedCrops).map((group) => (
             <CommodityCard key={group.commodity} group={group} season={season} />
           ))}

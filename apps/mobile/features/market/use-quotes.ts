@@ -5,10 +5,11 @@ import { useAppSelector } from '@/store/hooks';
 import { selectLastSyncedAt } from '@/store/sync-selectors';
 
 /** `loading` means that nothing is cached yet; `unpublished`, that the server answered with no quotes. */
-export type QuoteStatus = 'loading' | 'available' | 'unpublished' | 'offline' | 'offlineEmpty';
+type QuoteStatus = 'loading' | 'available' | 'unpublished' | 'offline' | 'offlineEmpty';
 
 export interface QuoteFeed {
   quotes: Quote[];
+  hasSamples: boolean;
   status: QuoteStatus;
   fetchedAt: string | null;
   isRefreshing: boolean;
@@ -38,5 +39,6 @@ export function useQuotes(isVisible: boolean): QuoteFeed {
   }, [isVisible, lastSyncedAt, refreshMarket]);
 
   const status = getQuoteStatus(quotes.length > 0, fetchedAt !== null, settledStatus === 'failed');
-  return { quotes, status, fetchedAt, isRefreshing, refreshQuotes: refreshMarket };
+  const hasSamples = quotes.some(({ isSample }) => isSample);
+  return { quotes, hasSamples, status, fetchedAt, isRefreshing, refreshQuotes: refreshMarket };
 }

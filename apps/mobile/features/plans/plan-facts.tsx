@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -11,10 +10,7 @@ import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { selectSeasonById } from '@/store/selectors/seasons';
 import { PlanPriceRow } from './plan-price-row';
-
-export function openPlanEditor(planId: string): void {
-  router.push(`/plan-editor?planId=${planId}`);
-}
+import { openPlanEditor } from './plan-routes';
 
 /** Renders nothing unless the plan has unsold tonnes without a price. */
 export function MissingPriceNotice({ summary: { plan, projection } }: { summary: PlanSummary }) {

@@ -41,7 +41,7 @@ export function PlanFigures({ projection }: { projection: Projection }) {
       <Figure
         label={t('terms.figures.projectedProfit')}
         value={formatRand(projection.profit)}
-        caption={missingInput ? describeMissingInput(missingInput, t) : t('plans.detail.beforeOverheads')}
+        caption={missingInput ? describeMissingInput(missingInput, t) : t('dashboard.beforeOverheads')}
         isLoss={projection.profit?.lt(0)}
         testID="plan-profit"
       />

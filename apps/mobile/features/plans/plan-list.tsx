@@ -23,14 +23,14 @@ export function EmptyPlanList() {
   const { t } = useTranslation();
   const { syncNow } = useSession();
   const hasOtherSeasonPlans = useScreenSelector((state) => selectPlans(state).length > 0);
-  const startSeasonAction = { label: t('plans.list.startSeason'), onPress: () => router.push('/start-season') };
+  const startSeasonAction = { label: t('plans.list.startSeason'), onPress: () => router.navigate('/start-season') };
   return (
     <PageScrollView onRefresh={syncNow}>
       <EmptyState
         icon={Sprout}
         title={t('plans.list.emptyTitle')}
         message={t('plans.list.emptyMessage')}
-        action={{ label: t('plans.list.add'), icon: Plus, onPress: () => router.push('/plan-editor') }}
+        action={{ label: t('plans.list.add'), icon: Plus, onPress: () => router.navigate('/plan-editor') }}
         secondaryAction={hasOtherSeasonPlans ? startSeasonAction : undefined}
       />
     </PageScrollView>

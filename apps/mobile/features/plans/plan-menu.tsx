@@ -13,7 +13,7 @@ import { useRecordActions } from '@/features/records/use-record-actions';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { getPlanName } from '@/i18n/labels';
 import { selectContractsByPlan } from '@/store/selectors/contracts';
-import { openPlanEditor } from './plan-facts';
+import { openPlanEditor } from './plan-routes';
 
 export function PlanMenu({ summary, onDelete }: { summary: PlanSummary; onDelete: () => void }) {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function PlanMenu({ summary, onDelete }: { summary: PlanSummary; onDelete
       label: t('plans.detail.duplicate'),
       description: t('plans.detail.duplicateDescription'),
       icon: CopyPlus,
-      onPress: () => router.push(`/plan-editor?duplicateOfId=${plan.id}`),
+      onPress: () => router.navigate(`/plan-editor?duplicateOfId=${plan.id}`),
     },
     { label: t('plans.detail.copyFrom'), icon: ClipboardCopy, onPress: () => openBudgetCopy(plan.id, 'from') },
     ...(isBudgetEmpty(summary) ? [] : [copyOntoAction]),

@@ -43,7 +43,7 @@ export function PlansScreen() {
     label: t(`plans.list.${name}`),
     description: t(`plans.list.${name}Description`),
     icon,
-    onPress: () => router.push(href),
+    onPress: () => router.navigate(href),
   }));
 
   return (
@@ -59,7 +59,7 @@ export function PlansScreen() {
       actions={
         <>
           {hasPlans && (
-            <IconButton icon={Share} label={t('plans.list.share')} onPress={() => router.push('/reports')} />
+            <IconButton icon={Share} label={t('plans.list.share')} onPress={() => router.navigate('/reports')} />
           )}
           <ActionMenu title={t('plans.list.title')} actions={menuActions} />
         </>

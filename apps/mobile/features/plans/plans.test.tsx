@@ -124,7 +124,7 @@ describe('editing a plan', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('reopens a price typed as 4150,15 as 4150.15, entered by the farmer today', async () => {
+  it('reopens a price typed as 4150,15 as 4 150.15, entered by the farmer today', async () => {
     await renderApp({ records: buildBaseCase({ cropPlan: [buildCropPlan(MARKET_PRICE)] }), path: DETAIL_PATH });
     await pressButton('Edit');
 
@@ -133,7 +133,7 @@ describe('editing a plan', () => {
     expect(screen.getByText(/you · 9 Jan 2027$/)).toBeOnTheScreen();
     await pressButton('Edit');
 
-    expect(screen.getByLabelText('Plan price')).toHaveDisplayValue('4150.15');
+    expect(screen.getByLabelText('Plan price')).toHaveDisplayValue('4 150.15');
   });
 
   it('keeps the source and date of an unchanged price', async () => {
@@ -146,6 +146,18 @@ describe('editing a plan', () => {
     await pressButton('Save crop plan');
 
     expect(api.getRecords('cropPlan')).toMatchObject([{ hectares: 90, ...MARKET_PRICE }]);
+  });
+
+  it('drops the market source of a price when the crop changes', async () => {
+    const records = buildBaseCase({ cropPlan: [buildCropPlan(MARKET_PRICE)] });
+    const { api } = await renderApp({ records, path: EDIT_PATH });
+
+    await selectOption('Crop', 'Soybeans');
+    await pressButton('Save crop plan');
+
+    expect(api.getRecords('cropPlan')).toMatchObject([
+      { planPrice: 4000, planPriceSource: 'manual', planPriceContractMonth: null },
+    ]);
   });
 
   it('records the contract month of a price worked out from a quote', async () => {

@@ -8,15 +8,12 @@ import { PageScrollView } from '@/components/page/page-content';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { calculateScenarios } from '@/domain/scenarios';
 import { calculateSensitivityGrid, type SensitivityStepPercent } from '@/domain/sensitivity';
+import { openPlanEditor } from '@/features/plans/plan-routes';
 import { describeMissingInput, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { BuyOutAssumption } from './buy-out-assumption';
 import { ScenarioTable } from './scenario-table';
 import { SensitivitySection } from './sensitivity-section';
-
-function openPlanEditor(planId: string): void {
-  router.navigate(`/plan-editor?planId=${planId}`);
-}
 
 export function ScenariosTab({ summary }: { summary: PlanSummary }) {
   const { t } = useTranslation();

@@ -34,7 +34,7 @@ export function SummaryView() {
         icon={Columns3}
         title={t('summary.empty.title')}
         message={t('summary.empty.message')}
-        action={{ label: t('dashboard.empty.addPlan'), icon: Plus, onPress: () => router.navigate('/plan-editor') }}
+        action={{ label: t('plans.list.add'), icon: Plus, onPress: () => router.navigate('/plan-editor') }}
       />
     </PageScrollView>
   );

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/amount';
 import { RowCard } from '@/components/card';
 import { GradientCard } from '@/components/gradient-card';
-import { CropTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { getProfitColor } from '@/components/profit-color';
 import { SectionHeader } from '@/components/section-header';
@@ -12,10 +11,12 @@ import { Text } from '@/components/text';
 import { BUY_OUT_PREMIUM_PERCENT } from '@/domain/outcome';
 import type { Portfolio } from '@/domain/portfolio';
 import type { CropWhatIf, WhatIfResult } from '@/domain/what-if';
+import { CropRow } from '@/features/crops/crop-row';
 import { OverheadsCard } from '@/features/dashboard/overheads-card';
 import { describeProfitScope, describeShortfall, describeUnpricedTonnes } from '@/features/scenarios/outcome-labels';
-import { getCropName, joinDetails } from '@/i18n/labels';
+import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
+import { spacing } from '@/theme/tokens';
 
 interface ResultProps {
   result: WhatIfResult;
@@ -75,21 +76,29 @@ function CropResultRow({ crop }: { crop: CropWhatIf }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { position, profit, plannedProfit } = crop;
+  const warning = joinDetails(
+    !plannedProfit && t('summary.incomplete'),
+    describeUnpricedTonnes(crop, t, formatter),
+    crop.hasShortfall && t('scenarios.shortfall.briefTonnes', { tonnes: formatter.formatTonnes(crop.shortfallTonnes) }),
+  );
   return (
-    <ListRow
-      leading={<CropTile crop={position.crop} />}
-      title={getCropName(position, t)}
-      subtitle={joinDetails(
-        !plannedProfit && t('summary.incomplete'),
-        describeUnpricedTonnes(crop, t, formatter),
-        crop.hasShortfall &&
-          t('scenarios.shortfall.briefTonnes', { tonnes: formatter.formatTonnes(crop.shortfallTonnes) }),
-      )}
-      subtitleColor="onWarningContainer"
-      value={formatter.formatRand(profit)}
-      valueColor={getProfitColor(profit)}
-      valueCaption={plannedProfit ? t('whatIf.planProfit', { profit: formatter.formatRand(plannedProfit) }) : undefined}
-      testID={`what-if-${position.cropKey}`}
-    />
+    <View accessible testID={`what-if-${position.cropKey}`} style={styles.cropRow}>
+      <CropRow
+        crop={position}
+        subtitle={plannedProfit ? t('whatIf.planProfit', { profit: formatter.formatRand(plannedProfit) }) : undefined}
+        value={formatter.formatRand(profit)}
+        valueColor={getProfitColor(profit)}
+      >
+        {warning !== '' && (
+          <Text variant="caption" color="onWarningContainer">
+            {warning}
+          </Text>
+        )}
+      </CropRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cropRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

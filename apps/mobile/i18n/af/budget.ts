@@ -5,10 +5,10 @@ export const budget: Translations['budget'] = {
   modes: { combined: 'Een bedrag', itemised: 'Per item' },
   modeInUse: {
     combined:
-      'Dié plan reken met jou een bedrag van {{amount}} totdat jy hier ’n koste stoor. Jy kan altyd terugskakel.',
-    itemised: 'Dié plan reken met jou items van {{amount}} totdat jy hier ’n bedrag stoor. Jy kan altyd terugskakel.',
+      'Dié plan werk met jou een bedrag van {{amount}} totdat jy hier ’n koste stoor. Jy kan altyd terugskakel.',
+    itemised: 'Dié plan werk met jou items se {{amount}} totdat jy hier ’n bedrag stoor. Jy kan altyd terugskakel.',
   },
-  modeChanged: 'Dié plan reken nou met {{amount}}',
+  modeChanged: 'Dié plan werk nou met {{amount}}',
   unsavedAmount: 'Jou koste per hektaar is nog nie gestoor nie.',
   complete: 'Begroting volledig',
   incomplete: 'Begroting onvolledig',
@@ -19,7 +19,7 @@ export const budget: Translations['budget'] = {
   saved: 'Begroting gestoor',
   addCost: 'Voeg koste by',
   lineNeeds: 'Kort {{values}}',
-  emptyTitle: 'Lys wat dit kos om te plant',
+  emptyTitle: 'Wat kos dit om te verbou?',
   emptyMessage: 'Begin met dié gewas se gewone koste en vul jou eie bedrae in, of voeg dit een vir een by.',
   addUsualCosts: 'Voeg gewone koste by',
   copyFromPlan: 'Kopieer van ’n ander plan',
@@ -70,8 +70,8 @@ export const budget: Translations['budget'] = {
       interestMonthCount: 'Maande',
     },
     hints: {
-      perHa: 'Sonder BTW. Jy kan dit ooplaat en later invul.',
-      qtyPrice: 'Sonder BTW. Jy kan ’n waarde ooplaat en later invul.',
+      perHa: 'Sonder BTW. Jy kan dit leeg laat en later invul.',
+      qtyPrice: 'Sonder BTW. Jy kan ’n waarde leeg laat en later invul.',
       perTonne: 'Vir koste wat saam met die oes groei, soos stroop, droog en vervoer.',
       percentOfRevenue: 'Vir oesversekering. Word op die verwagte inkomste bereken.',
       interest: 'Vir produksiekrediet. Word op al die ander koste in dié begroting bereken.',

@@ -15,7 +15,7 @@ export const dashboard: Translations['dashboard'] = {
   showFewer: 'Wys minder',
   plannedCrops: 'Beplande gewasse',
   compare: 'Vergelyk',
-  seeAllPlans: 'Sien al {{planCount}} planne',
+  seeAllPlans: 'Bekyk al {{planCount}} planne',
   contracts: {
     overMarketedTitle: 'Oorbemark: {{name}}',
     overMarketedMessage: '{{marketed}} verkoop, maar jy verwag {{expected}}',
@@ -26,8 +26,8 @@ export const dashboard: Translations['dashboard'] = {
   },
   outlook: {
     title: 'Swak jaar, goeie jaar',
-    pessimistic: 'Pessimistiese wins',
-    optimistic: 'Optimistiese wins',
+    pessimistic: 'Wins: swak jaar',
+    optimistic: 'Wins: goeie jaar',
     whatIfDescription: 'Toets ander opbrengste, pryse en koste',
   },
   costs: {
@@ -42,13 +42,13 @@ export const dashboard: Translations['dashboard'] = {
     reportsDescription: 'Vir jou bank of boekhouer',
   },
   empty: {
-    title: 'Wat gaan dié seisoen verdien?',
+    title: 'Wat gaan dié seisoen inbring?',
     planTitle: 'Beplan ’n land',
     planDescription: 'Gewas, hektaar, opbrengs en prys',
     budgetTitle: 'Voeg die koste by',
     budgetDescription: 'Een bedrag per hektaar is genoeg om te begin',
     contractTitle: 'Teken aan wat jy verkoop het',
-    contractDescription: 'Kontrakte maak ’n deel van jou prys vas',
+    contractDescription: 'Kontrakte stel ’n deel van jou prys vas',
     addPlan: 'Voeg jou eerste gewasplan by',
     startSeason: 'Begin met ’n vorige seisoen',
   },

@@ -4,7 +4,7 @@ export const scenarios: Translations['scenarios'] = {
   profitPerHectare: 'Wins per hektaar',
   profitBeforeOverheads: 'Wins voor oorhoofse koste',
   contractedRevenue: 'Inkomste uit kontrakte',
-  requiredPrice: 'Jou onverkoopte {{tonnes}} moet {{price}} behaal om die direkte koste te dek.',
+  requiredPrice: 'Jou onverkoopte {{tonnes}} moet {{price}} haal om die direkte koste te dek.',
   costCovered: 'Teen die verwagte opbrengs dek jou kontrakte reeds die direkte koste.',
   unpricedTonnes: '{{tonnes}} kort nog ’n planprys',
   incompleteTitle: 'Nog geen wins om te wys nie',

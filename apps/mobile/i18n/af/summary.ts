@@ -9,8 +9,8 @@ export const summary: Translations['summary'] = {
   incomplete: 'Onvolledig',
   profitNote: 'Wins is voor oorhoofse koste.',
   selectionTitle: '{{selectedCount}} van {{planCount}} gemerk',
-  selectAll: 'Merk almal',
-  selectNone: 'Merk geen',
+  selectAll: 'Merk alles',
+  selectNone: 'Merk niks',
   noSelection: 'Merk die planne hieronder wat jy wil vergelyk.',
   noResults: { title: 'Geen planne pas nie', message: 'Kies ander plase, lande of seisoene.' },
   empty: {

@@ -61,7 +61,7 @@ export const terms: Translations['terms'] = {
     breakEvenYield: 'Gelykbreekopbrengs',
     yield: 'Opbrengs',
   },
-  scenarios: { pessimistic: 'Pessimisties', expected: 'Verwag', optimistic: 'Optimisties' },
+  scenarios: { pessimistic: 'Swak jaar', expected: 'Verwag', optimistic: 'Goeie jaar' },
   units: {
     kg: 'kg',
     t: 't',
@@ -90,7 +90,7 @@ export const terms: Translations['terms'] = {
     combinedPerHa: 'Kort ’n koste per hektaar',
     costLines: 'Nog geen koste bygevoeg nie',
     costLineValues: '{{name}} kort {{values}}',
-    nonZeroCost: 'Die koste tel op tot nul',
+    nonZeroCost: 'Die totale koste is nul',
     planPrice: 'Kort ’n planprys',
   },
   costLineValues: {

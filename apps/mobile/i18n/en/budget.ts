@@ -67,8 +67,8 @@ export const budget = {
       interestMonthCount: 'Months',
     },
     hints: {
-      perHa: 'Excluding VAT. You can leave it open and fill it in later.',
-      qtyPrice: 'Excluding VAT. You can leave a value open and fill it in later.',
+      perHa: 'Excluding VAT. You can leave it empty and fill it in later.',
+      qtyPrice: 'Excluding VAT. You can leave a value empty and fill it in later.',
       perTonne: 'For costs that grow with the harvest, such as harvesting, drying and transport.',
       percentOfRevenue: 'For crop insurance. Worked out on the expected revenue.',
       interest: 'For production credit. Worked out on all the other costs of this budget.',

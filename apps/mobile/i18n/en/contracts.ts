@@ -39,7 +39,6 @@ export const contracts = {
     revenueTitle: 'How revenue is made up',
     contracted: 'Under contract',
     unsold: 'Unsold',
-    needsPrice: '{{tonnes}} needs a plan price',
     cropShare: 'This plan’s share',
     cropShareDetail: 'Of the contracts for all plans of this crop',
     unlinked: '{{tonnes}} of this crop is sold but not linked to a plan, so it is not counted here.',

@@ -27,7 +27,6 @@ export const plans = {
   detail: {
     sections: 'Plan sections',
     tabs: { budget: 'Budget', scenarios: 'Scenarios', contracts: 'Contracts', market: 'Market' },
-    beforeOverheads: 'Before overheads',
     costsSoFar: 'So far',
     title: 'Plan for {{season}}',
     underContract: '{{tonnes}} under contract',
@@ -75,8 +74,6 @@ export const plans = {
     overPlanned: '{{field}} has {{hectares}}, but this season’s plans for it add up to {{planned}}.',
     overPlannedFields_one: '{{names}} already has a plan this season. You are planning more hectares than it has.',
     overPlannedFields_other: '{{names}} already have plans this season. You are planning more hectares than they have.',
-    yieldPessimistic: 'Pessimistic',
-    yieldOptimistic: 'Optimistic',
     derivedYield: 'Auto',
     yieldFollows: 'Pessimistic and optimistic follow expected until you change them.',
     aboveExpected: 'At most the expected yield',

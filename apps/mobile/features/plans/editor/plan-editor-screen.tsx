@@ -25,22 +25,18 @@ import { usePlanFormOptions } from './use-plan-form-options';
 import { usePlanSave, type PlanEditorSource } from './use-plan-save';
 import { YieldInputs } from './yield-inputs';
 
-type PlanEditorParams = { planId?: string; duplicateOfId?: string; farmId?: string; fieldId?: string };
+type PresetParams = { farmId?: string; fieldId?: string; crop?: string; cropLabel?: string };
+type PlanEditorParams = PresetParams & { planId?: string; duplicateOfId?: string };
 
 export function PlanEditorScreen() {
-  const { planId, duplicateOfId, farmId, fieldId } = useLocalSearchParams<PlanEditorParams>();
+  const { planId, duplicateOfId, ...presets } = useLocalSearchParams<PlanEditorParams>();
   const edited = useScreenSelector((state) => selectPlanSummaryById(state, planId));
   const duplicated = useScreenSelector((state) => selectPlanSummaryById(state, duplicateOfId));
   if ((planId && !edited) || (duplicateOfId && !duplicated)) return <MissingRecordPage />;
-  return <PlanForm edited={edited} duplicated={duplicated} farmId={farmId} fieldId={fieldId} />;
+  return <PlanForm edited={edited} duplicated={duplicated} presets={presets} />;
 }
 
-function PlanForm({
-  edited,
-  duplicated,
-  farmId,
-  fieldId,
-}: PlanEditorSource & Pick<PlanEditorParams, 'farmId' | 'fieldId'>) {
+function PlanForm({ edited, duplicated, presets }: PlanEditorSource & { presets: PresetParams }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const schemas = useFieldSchemas();
@@ -51,7 +47,7 @@ function PlanForm({
 
   const { form, control, saveButtonProps } = useEditorForm({
     schema: createPlanFormSchema(options, schemas, t),
-    defaultValues: getDefaultPlanValues({ plan, farmId, fieldId, seasonId: activeSeasonId }, options, formatter),
+    defaultValues: getDefaultPlanValues({ ...presets, plan, seasonId: activeSeasonId }, options, formatter),
     onSave: savePlans,
   });
   const [seasonId, crop, fieldMode, fieldIds] = useWatch({
@@ -91,11 +87,11 @@ function PlanForm({
           <FieldInputs editedPlanId={edited?.plan.id} />
           <FieldRow>
             <CropField control={control} name="cropIdentity.crop" onChange={() => form.clearErrors('cropIdentity')} />
-            {crop === 'other' && <CropLabelField control={control} name="cropIdentity.cropLabel" />}
             <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />
           </FieldRow>
+          {crop === 'other' && <CropLabelField control={control} name="cropIdentity.cropLabel" />}
           <YieldInputs plan={plan} />
-          <PriceInput planId={plan?.id} />
+          <PriceInput planId={plan?.id} seasons={options.seasons} />
         </PageForm>
       </Page>
     </FormProvider>

@@ -15,12 +15,16 @@ interface PlanDraftContext extends Pick<PlanFormOptions, 'farms' | 'fields'> {
   getRecordId: (key: string) => string;
 }
 
-function getPriceOrigin({ planPrice, calculatedPrice }: PlanFormOutput, sourcePlan?: CropPlan): PriceOrigin {
-  if (sourcePlan && planPrice === (sourcePlan.planPrice ?? null)) {
+/** A quote is the origin of a price only for the quoted crop. */
+function getPriceOrigin(values: PlanFormOutput, sourcePlan?: CropPlan): PriceOrigin {
+  const { planPrice, calculatedPrice } = values;
+  const { crop } = values.cropIdentity;
+  if (sourcePlan?.crop === crop && planPrice === (sourcePlan.planPrice ?? null)) {
     const { planPriceSource, planPriceSetAt = null, planPriceContractMonth = null } = sourcePlan;
     return { planPriceSource, planPriceSetAt, planPriceContractMonth };
   }
-  const contractMonth = calculatedPrice?.price === planPrice ? calculatedPrice.contractMonth : null;
+  const isCalculated = calculatedPrice?.price === planPrice && calculatedPrice.crop === crop;
+  const contractMonth = isCalculated ? calculatedPrice.contractMonth : null;
   return {
     planPriceSource: contractMonth ? 'market' : 'manual',
     planPriceSetAt: planPrice === null ? null : new Date().toISOString(),

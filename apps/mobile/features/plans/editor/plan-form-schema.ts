@@ -65,7 +65,7 @@ export function createPlanFormSchema(options: PlanFormOptions, schemas: FieldSch
       }),
     planPrice: createOptionalDecimalSchema(limits.CropPlan.planPrice),
     /** The last result of the price calculator. */
-    calculatedPrice: z.object({ price: z.number(), contractMonth: z.string().nullable() }).nullable(),
+    calculatedPrice: z.object({ price: z.number(), contractMonth: z.string().nullable(), crop: z.string() }).nullable(),
   });
 }
 
@@ -82,12 +82,14 @@ export function getDefaultFieldValues(
   return { mode, id: field?.id ?? '', name: '', hectares: formatter.formatInputValue(field?.hectares), ids: [] };
 }
 
-export interface PlanFormPresets {
+interface PlanFormPresets {
   /** The plan to edit or duplicate. */
   plan?: CropPlan;
   farmId?: string;
   fieldId?: string;
   seasonId?: string;
+  crop?: string;
+  cropLabel?: string;
 }
 
 export function getDefaultPlanValues(
@@ -96,7 +98,7 @@ export function getDefaultPlanValues(
   formatter: Formatter,
 ): PlanFormValues {
   const { formatInputValue } = formatter;
-  const { farmId, fieldId, seasonId } = plan ?? presets;
+  const { farmId, fieldId, seasonId, crop, cropLabel } = plan ?? presets;
   const field = fields.find(({ id }) => id === fieldId);
   const farm = farms.find(({ id }) => id === (field?.farmId ?? farmId)) ?? farms[0];
   const farmFields = fields.filter((candidate) => candidate.farmId === farm?.id);
@@ -108,7 +110,7 @@ export function getDefaultPlanValues(
       ...(plan && { hectares: formatInputValue(plan.hectares) }),
       ...(plan && !field && { mode: 'new', name: plan.fieldName }),
     },
-    cropIdentity: { crop: plan?.crop ?? '', cropLabel: plan?.cropLabel ?? '' },
+    cropIdentity: { crop: CROPS.find((candidate) => candidate === crop) ?? '', cropLabel: cropLabel ?? '' },
     silo: toSiloReference(plan),
     yields: {
       yieldPessimistic: formatInputValue(plan?.yieldPessimistic),

@@ -36,13 +36,13 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
     }
   }
 
-  function renderDerivableYield(name: DerivableYield) {
+  function renderDerivableYield(name: DerivableYield, label: string) {
     const otherNames = derivedYields.filter((other) => other !== name);
     return (
       <NumberField
         control={control}
         name={`yields.${name}`}
-        label={t(`plans.editor.${name}`)}
+        label={label}
         placeholder={t('plans.editor.derivedYield')}
         limits={limits.CropPlan[name]}
         onChangeText={(text) => setDerivedYields(text === '' ? [...otherNames, name] : otherNames)}
@@ -51,8 +51,8 @@ export function YieldInputs({ plan }: { plan?: CropPlan }) {
     );
   }
 
-  const pessimisticInput = renderDerivableYield('yieldPessimistic');
-  const optimisticInput = renderDerivableYield('yieldOptimistic');
+  const pessimisticInput = renderDerivableYield('yieldPessimistic', t('terms.scenarios.pessimistic'));
+  const optimisticInput = renderDerivableYield('yieldOptimistic', t('terms.scenarios.optimistic'));
   return (
     <Card>
       <SectionHeader title={t('terms.figures.yield')} caption={t('terms.units.tonnesPerHectare')} />
