@@ -1,5 +1,6 @@
 import type Big from 'big.js';
 import type { CostLineInput } from './cost-line';
+import { fromCents } from './decimal';
 import type { PlanSummary } from './plan-summary';
 
 export interface BudgetItem {
@@ -20,6 +21,7 @@ export function listBudgetItems({ projection, categoryCosts }: PlanSummary): Bud
   }
   // categoryCosts holds one entry for each usable line, in line order.
   const usableLines = lineCosts.filter((lineCost) => lineCost.costPerHa);
-  const amountByLine = new Map(usableLines.map((lineCost, index) => [lineCost, categoryCosts[index]?.amount]));
+  const amounts = categoryCosts.map(({ cents }) => fromCents(cents));
+  const amountByLine = new Map(usableLines.map((lineCost, index) => [lineCost, amounts[index]]));
   return lineCosts.map((lineCost) => ({ ...lineCost, amount: amountByLine.get(lineCost) ?? null }));
 }

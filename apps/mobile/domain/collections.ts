@@ -22,3 +22,11 @@ export function sortByKey<Item>(items: readonly Item[], getSortKey: (item: Item)
     .sort((left, right) => compareText(left.sortKey, right.sortKey))
     .map(({ item }) => item);
 }
+
+export function hasSameItems<Item>(
+  left: readonly Item[],
+  right: readonly Item[],
+  isSameItem: (leftItem: Item, rightItem: Item | undefined) => boolean = Object.is,
+): boolean {
+  return left.length === right.length && left.every((item, index) => isSameItem(item, right[index]));
+}

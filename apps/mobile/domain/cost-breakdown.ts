@@ -2,7 +2,7 @@ import type Big from 'big.js';
 import type { CostCategory } from '@/api/records';
 import { compareText } from './collections';
 import type { CostLineInput } from './cost-line';
-import { calculatePercent, roundToCent, sumBy, ZERO } from './decimal';
+import { calculatePercent, fromCents, sumBy, toCents, ZERO } from './decimal';
 import type { PlanModel } from './plan-model';
 import { normaliseLabel } from './text';
 
@@ -13,32 +13,34 @@ export interface CategoryCost {
   category: CostCategory | 'combined';
   /** The farmer's label, under `other` only. */
   label: string | null;
-  amount: Big;
+  /** Every edit adds up a whole season's costs again, which is several times faster in integers. */
+  cents: bigint;
 }
 
-export interface CostBreakdownItem extends CategoryCost {
+export interface CostBreakdownItem extends Omit<CategoryCost, 'cents'> {
+  amount: Big;
   percent: Big | null;
 }
 
-function buildCategoryCost({ category, label }: CostLineInput, amount: Big): CategoryCost {
-  if (category !== 'other') return { key: category, category, label: null, amount };
-  return { key: `other:${normaliseLabel(label)}`, category, label: label.trim() || null, amount };
+function buildCategoryCost({ category, label }: CostLineInput, cents: bigint): CategoryCost {
+  if (category !== 'other') return { key: category, category, label: null, cents };
+  return { key: `other:${normaliseLabel(label)}`, category, label: label.trim() || null, cents };
 }
 
 /** Returns each usable line's cost for the whole plan. Rounding the running total makes them add up to `totalCost`. */
 export function listCategoryCosts({ budgetCost, hectares }: PlanModel, totalCost: Big): CategoryCost[] {
   if (budgetCost.lineCosts.length === 0)
-    return [{ key: 'combined', category: 'combined', label: null, amount: totalCost }];
+    return [{ key: 'combined', category: 'combined', label: null, cents: toCents(totalCost) }];
 
   const categoryCosts: CategoryCost[] = [];
   let runningCostPerHa = ZERO;
-  let previousTotal = ZERO;
+  let previousCents = 0n;
   for (const { costLine, costPerHa } of budgetCost.lineCosts) {
     if (!costPerHa) continue;
     runningCostPerHa = runningCostPerHa.plus(costPerHa);
-    const runningTotal = roundToCent(runningCostPerHa.times(hectares));
-    categoryCosts.push(buildCategoryCost(costLine, runningTotal.minus(previousTotal)));
-    previousTotal = runningTotal;
+    const runningCents = toCents(runningCostPerHa.times(hectares));
+    categoryCosts.push(buildCategoryCost(costLine, runningCents - previousCents));
+    previousCents = runningCents;
   }
   return categoryCosts;
 }
@@ -48,11 +50,13 @@ export function calculateCostBreakdown(summaries: readonly { categoryCosts: Cate
   const totalByKey = new Map<string, CategoryCost>();
   for (const cost of summaries.flatMap(({ categoryCosts }) => categoryCosts)) {
     const total = totalByKey.get(cost.key);
-    if (total) total.amount = total.amount.plus(cost.amount);
+    if (total) total.cents += cost.cents;
     else totalByKey.set(cost.key, { ...cost });
   }
 
-  const totals = [...totalByKey.values()].filter(({ amount }) => amount.gt(ZERO));
+  const totals = [...totalByKey.values()]
+    .filter(({ cents }) => cents > 0)
+    .map(({ cents, ...cost }) => ({ ...cost, amount: fromCents(cents) }));
   const totalCost = sumBy(totals, ({ amount }) => amount);
   return totals
     .map((total) => ({ ...total, percent: calculatePercent(total.amount, totalCost) }))

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { assert, integer, property } from 'fast-check';
-import { divide, divideOrNull, roundToCent, ZERO } from './decimal';
+import { divide, divideOrNull, roundToCent, toScaledInteger, ZERO } from './decimal';
 
 describe('roundToCent', () => {
   it.each([
@@ -9,6 +9,18 @@ describe('roundToCent', () => {
     ['150.0149', '150.01'],
   ])('rounds %s to %s', (amount, expected) => {
     expect(roundToCent(Big(amount)).toFixed()).toBe(expected);
+  });
+});
+
+describe('toScaledInteger', () => {
+  it.each([
+    ['1200', '120000'],
+    ['-12.349', '-1234'],
+    ['0.05', '5'],
+    ['0.00012345', '0'],
+    ['0', '0'],
+  ])('scales %s by 2 decimals to %s', (value, expected) => {
+    expect(String(toScaledInteger(Big(value), 2))).toBe(expected);
   });
 });
 

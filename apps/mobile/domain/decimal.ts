@@ -2,6 +2,7 @@ import Big, { type BigSource } from 'big.js';
 
 export const ZERO = Big(0);
 const ONE_PERCENT = Big('0.01');
+const ONE_HUNDRED = Big(100);
 
 const QUOTIENT_DECIMAL_COUNT = 20;
 
@@ -16,9 +17,20 @@ export function roundToCent(amount: Big): Big {
   return roundHalfAwayFromZero(amount, 2);
 }
 
-/** Returns `value` × 10^`decimalCount`. */
+/** Returns `value` × 10^`decimalCount`, truncated. */
 export function toScaledInteger(value: Big, decimalCount: number): bigint {
-  return BigInt(value.toFixed(decimalCount).replace('.', ''));
+  const { c: digits, e: exponent, s: sign } = value;
+  const digitCount = exponent + 1 + decimalCount;
+  const magnitude = BigInt(digits.join('').padEnd(digitCount, '0').substring(0, digitCount) || 0);
+  return sign < 0 ? -magnitude : magnitude;
+}
+
+export function toCents(amount: Big): bigint {
+  return toScaledInteger(roundToCent(amount), 2);
+}
+
+export function fromCents(cents: bigint): Big {
+  return Big(`${cents}e-2`);
 }
 
 /** Truncates to 20 decimals. Without a JIT, as on Hermes, `Big.div` takes half of a projection's time. */
@@ -48,7 +60,7 @@ export function clampToZero(value: Big): Big {
 
 /** Returns `part` as a percentage of `whole`, or `null` when `whole` is 0. */
 export function calculatePercent(part: Big, whole: Big): Big | null {
-  return divideOrNull(part.times(100), whole);
+  return divideOrNull(part.times(ONE_HUNDRED), whole);
 }
 
 export function takePercent(value: Big, percent: BigSource): Big {
@@ -57,5 +69,5 @@ export function takePercent(value: Big, percent: BigSource): Big {
 
 /** Returns `value` raised by `changePercent`, or lowered when it is negative. */
 export function adjustByPercent(value: BigSource, changePercent: number): Big {
-  return takePercent(Big(value), Big(changePercent).plus(100));
+  return takePercent(Big(value), Big(changePercent).plus(ONE_HUNDRED));
 }

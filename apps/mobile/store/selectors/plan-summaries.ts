@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import type { CropPlan } from '@/api/records';
+import { hasSameItems } from '@/domain/collections';
 import { allocateContracts, type AllocatedContract } from '@/domain/contract-allocation';
 import { summarisePlan, type PlanRecords, type PlanSummary } from '@/domain/plan-summary';
 import { selectCostLineLookup } from './budgets';
@@ -27,9 +27,8 @@ export function findCachedSummary({ plan, farm, budget, costLines, contracts }: 
   const isCurrent =
     summary?.farm === farm &&
     summary.budget === budget &&
-    shallowEqual(summary.costLines, costLines) &&
-    summary.contracts.length === contracts.length &&
-    summary.contracts.every((allocation, index) => isSameAllocation(allocation, contracts[index]));
+    hasSameItems(summary.costLines, costLines) &&
+    hasSameItems(summary.contracts, contracts, isSameAllocation);
   return isCurrent ? summary : undefined;
 }
 
