@@ -43,7 +43,7 @@ export const reports: Translations['reports'] = {
       'Daar word aanvaar dat ’n tekort uitgekoop word teen {{percent}}% bo die hoogste van die planprys en vasgestelde prys.',
     position: 'Kontrakposisie',
     expectedShortfall: 'Tekort teen verwagte opbrengs',
-    pessimisticShortfall: 'Tekort teen pessimistiese opbrengs',
+    pessimisticShortfall: 'Tekort in ’n swak jaar',
     unlinked: '{{tonnes}} is verkoop, maar aan geen plan gekoppel nie. Dit tel as bemark, maar nie by die wins nie.',
     farmScope:
       'Dié verslag dek een plaas, met sy deel van die kontrakte vir ’n hele gewas. Oorhoofse koste en kontrakte wat aan geen plan gekoppel is nie, verskyn net in die verslag vir alle plase.',

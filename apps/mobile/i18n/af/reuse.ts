@@ -61,7 +61,7 @@ export const reuse: Translations['reuse'] = {
     yieldOverLimit: '{{field}} sou {{value}} kry. Die meeste is {{max}}.',
   },
   changeCropPlans: {
-    scenarioHint: 'Die pessimistiese en optimistiese opbrengs skuif saam met die verwagte opbrengs.',
+    scenarioHint: 'Die swak en goeie jaar se opbrengs skuif saam met die verwagte opbrengs.',
     unchanged: 'Tik eers ’n nuwe prys of opbrengs in',
     confirmTitle_one: 'Verander {{count}} plan?',
     confirmTitle_other: 'Verander {{count}} planne?',

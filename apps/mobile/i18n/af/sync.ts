@@ -121,8 +121,8 @@ export const sync: Translations['sync'] = {
     unit: 'Eenheid',
     unitPrice: 'Eenheidsprys',
     yieldExpected: 'Verwagte opbrengs',
-    yieldOptimistic: 'Optimistiese opbrengs',
-    yieldPessimistic: 'Pessimistiese opbrengs',
+    yieldOptimistic: 'Opbrengs in ’n goeie jaar',
+    yieldPessimistic: 'Opbrengs in ’n swak jaar',
   },
   values: {
     true: 'Ja',
