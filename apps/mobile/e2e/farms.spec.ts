@@ -3,7 +3,6 @@ import { buildBaseCase, buildContract, buildId, buildRainfall, buildSettings, FA
 import { buildSampleRecords, PREVIOUS_SEASON_ID } from '@/test/sample-records';
 import { openAppWithRecords, pullRecords } from './support/account';
 import { fillInput, getInput, getText, openDropdown, pressButton, pressTab, selectOption } from './support/actions';
-import { API_URL } from './support/addresses';
 
 test('Undo of a farm delete restores its plan and the contract link', async ({ page }) => {
   await openAppWithRecords(page, buildBaseCase({ contract: [buildContract()] }), '/farms');
