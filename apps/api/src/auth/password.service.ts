@@ -48,8 +48,14 @@ export class PasswordService {
       if (user?.recoveryCodeHash !== hashRecoveryCode(recoveryCode)) {
         throw new ApiError('invalid_recovery_code', 'email and recoveryCode match no account');
       }
-      const passwordHash = await hashPassword(newPassword);
-      await transaction.updateUser(user.id, { passwordHash, recoveryCodeHash: null, ...NO_FAILED_ATTEMPTS });
+      await transaction.updateUser(user.id, {
+        passwordHash: await hashPassword(newPassword),
+        recoveryCodeHash: null,
+        // The provider identity may be compromised, or may have claimed an email that it does not own.
+        providerIssuer: null,
+        providerSubject: null,
+        ...NO_FAILED_ATTEMPTS,
+      });
       await transaction.deleteUserSessions(user.id);
       return this.sessionService.createSession(transaction, user.id);
     });

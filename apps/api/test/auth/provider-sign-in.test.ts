@@ -3,7 +3,7 @@ import { decodeJwt, generateKeyPair, UnsecuredJWT } from 'jose';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startFakeIssuer } from '../support/fake-issuer.js';
 import { getError, startApiForTest } from '../support/fixtures.js';
-import { createUniqueEmail, PASSWORD, startTestApi } from '../support/test-api.js';
+import { createUniqueEmail, PASSWORD, runCommand, startTestApi } from '../support/test-api.js';
 
 const issuer = await startFakeIssuer();
 const api = await startTestApi({ environment: issuer.environment });
@@ -67,6 +67,17 @@ describe('POST /auth/provider', () => {
     const sessions = await Promise.all(['a', 'A', 'a '].map((suffix) => signInWithClaims({ sub: prefix + suffix })));
 
     expect(new Set(sessions.map(({ userId }) => userId)).size).toBe(3);
+  });
+
+  it('refuses the identity of an account that has been recovered', async () => {
+    const claims = { sub: randomUUID(), email: createUniqueEmail() };
+    await signInWithClaims(claims);
+    const recoveryCode = await runCommand('create-recovery-code', claims.email);
+    await api.http.post('/auth/recover').send({ email: claims.email, recoveryCode, newPassword: PASSWORD }).expect(200);
+
+    const body = await issuer.buildSignInRequest(claims);
+
+    expect(await getError(postProviderSignIn(body))).toBe('409 email_taken');
   });
 
   it('never joins a password account with the same email', async () => {
