@@ -6,6 +6,7 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 export type Column = keyof typeof COLUMN_ALIASES;
 /** The type of the record that receives the rows. A file can have a column of the same name. */
 export type TargetType = 'farm' | 'season';
+export type ValueColumn = Exclude<Column, TargetType>;
 
 /** Only the listed units are accepted, so "Area (acres)" is never read as hectares. */
 function listAliases(names: string, units = ''): string[] {
@@ -39,7 +40,10 @@ const COLUMN_ALIASES = {
 
 export const findColumn = createAliasLookup(COLUMN_ALIASES);
 
-export const IMPORT_COLUMNS: Record<ImportKind, { required: Column[]; optional: Column[]; targetType: TargetType }> = {
+export const IMPORT_COLUMNS: Record<
+  ImportKind,
+  { required: ValueColumn[]; optional: ValueColumn[]; targetType: TargetType }
+> = {
   rainfall: { required: ['date', 'mm'], optional: ['note'], targetType: 'farm' },
   fields: { required: ['name', 'hectares'], optional: [], targetType: 'farm' },
   contracts: {

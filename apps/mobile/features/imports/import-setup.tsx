@@ -10,7 +10,7 @@ import { showToast } from '@/components/overlays/toast';
 import { PageScrollView } from '@/components/page/page-content';
 import { PageFooter } from '@/components/page/page-footer';
 import { SectionHeader } from '@/components/section-header';
-import { IMPORT_COLUMNS, type Column, type ImportKind } from '@/domain/import/columns';
+import { IMPORT_COLUMNS, type ImportKind, type ValueColumn } from '@/domain/import/columns';
 import { useFormatter, useLanguage } from '@/i18n/use-formatter';
 import { useServices } from '@/services/services';
 import { formatFileLimits } from './describe-errors';
@@ -36,7 +36,7 @@ export function ImportSetup({ kind, createsTarget, onPickFile }: ImportSetupProp
       .catch(() => showToast({ message: t('imports.setup.shareFailed'), isError: true }));
   }
 
-  function getColumnHint(column: Column): string | null {
+  function getColumnHint(column: ValueColumn): string | null {
     if (column === 'lockedPrice') return t('terms.farmPriceHint');
     return optional.includes(column) ? t('common.optional') : null;
   }
