@@ -12,19 +12,25 @@ import { spacing } from '@/theme/tokens';
 
 const MAX_BAR_HEIGHT = 124;
 const MIN_BAR_HEIGHT = 3;
-const MIN_COLUMN_WIDTH = 26;
+/** Fits twelve months at 320 dp. */
+const MIN_COLUMN_WIDTH = 20;
+/** A narrower column shows only the initial of its month. */
+const MONTH_NAME_WIDTH = 26;
+/** The padding of the page and the card, on both sides. */
+const HORIZONTAL_PADDING = 2 * (spacing.screenPadding + spacing.lg);
 /** From this amount a bar's label is rounded to whole millimetres, to fit its column. */
 const ROUNDED_LABEL_MIN_MM = 10;
 
 export function RainfallChart({ seasonLabel, comparison }: { seasonLabel: string; comparison: RainfallComparison }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { formatDecimal, formatLongMonth, formatMillimetres, formatMonthName } = useFormatter();
   const { months, previousTotalMm, previousSeason } = comparison;
   const hasPreviousRainfall = previousTotalMm > 0;
   const previousLabel = previousSeason?.label ?? t('rainfall.chart.yearBefore');
   const maxMm = Math.max(...months.flatMap(({ mm, previousMm }) => [mm, previousMm]));
+  const fitsMonthNames = months.length * MONTH_NAME_WIDTH * fontScale <= width - HORIZONTAL_PADDING;
   const getBarHeight = (mm: number) => (mm === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (mm / maxMm) * MAX_BAR_HEIGHT));
 
   const monthDescriptions = months.map(({ month, mm, previousMm }) =>
@@ -75,7 +81,7 @@ export function RainfallChart({ seasonLabel, comparison }: { seasonLabel: string
                 )}
               </View>
               <Text variant="caption" color="onSurfaceVariant" align="center">
-                {formatMonthName(month)}
+                {fitsMonthNames ? formatMonthName(month) : formatMonthName(month).charAt(0)}
               </Text>
             </View>
           ))}

@@ -6,7 +6,7 @@ export const overheads: Translations['overheads'] = {
   noCompletePlan: 'Verskyn sodra ’n gewasplan ’n begroting en ’n prys het',
   excludedPlans_one: 'Sonder {{count}} onvolledige plan',
   excludedPlans_other: 'Sonder {{count}} onvolledige planne',
-  emptyTitle: 'Nog geen oorhoofse koste nie',
+  emptyTitle: 'Geen oorhoofse koste nie',
   emptyMessage:
     'Voeg huur, salarisse, paaiemente en ander koste by wat aan geen gewas behoort nie, en sien wat van die seisoen se wins oorbly.',
   noSeasonMessage: 'Oorhoofse koste word per seisoen gehou. Voeg eers ’n seisoen by.',
