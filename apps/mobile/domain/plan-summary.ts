@@ -2,7 +2,7 @@ import type { Budget, CostLine, CropPlan, Farm } from '@/api/records';
 import type { AllocatedContract } from './contract-allocation';
 import { listCategoryCosts, type CategoryCost } from './cost-breakdown';
 import { calculateOutcome, type Outcome } from './outcome';
-import { buildPlanModel } from './plan-model';
+import { buildPlanModel, type PlanModel } from './plan-model';
 import { projectModel, type Projection } from './projection';
 
 /** A plan with the records that its figures depend on. It is a valid input of `calculateProjection`. */
@@ -16,6 +16,7 @@ export interface PlanRecords {
 }
 
 export interface PlanSummary extends PlanRecords {
+  model: PlanModel;
   /** At expected yield. */
   projection: Projection;
   pessimistic: Outcome;
@@ -28,6 +29,7 @@ export function summarisePlan(records: PlanRecords): PlanSummary {
   const projection = projectModel(model);
   return {
     ...records,
+    model,
     projection,
     pessimistic: calculateOutcome(model, { yieldPerHa: records.plan.yieldPessimistic }),
     optimistic: calculateOutcome(model, { yieldPerHa: records.plan.yieldOptimistic }),

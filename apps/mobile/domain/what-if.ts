@@ -2,7 +2,6 @@ import type Big from 'big.js';
 import type { CropPosition } from './crop-position';
 import { adjustByPercent } from './decimal';
 import { calculateOutcome, type Outcome } from './outcome';
-import { buildPlanModel, type PlanModel } from './plan-model';
 import type { PlanSummary } from './plan-summary';
 import { calculateScenarioTotals, type ScenarioTotals } from './plan-totals';
 import type { Portfolio } from './portfolio';
@@ -35,9 +34,11 @@ export function stepChangePercent(changePercent: number, direction: 1 | -1): num
 }
 
 function calculateChangedOutcome(
-  model: PlanModel,
+  { model, projection }: PlanSummary,
   { yieldPercent, pricePercent, costPercent }: WhatIfChanges,
 ): Outcome {
+  if (yieldPercent === 0 && pricePercent === 0 && costPercent === 0) return projection;
+
   const budgetCost = {
     ...model.budgetCost,
     costPerHa: adjustByPercent(model.budgetCost.costPerHa, costPercent),
@@ -53,10 +54,9 @@ function calculateChangedOutcome(
   return isBuyOutUnderpriced ? calculateOutcome(changedModel, { ...scenario, buyOutPrice: pricePerTonne }) : outcome;
 }
 
-/** Costs each budget once, so that the returned function's running time is independent of the cost line count. */
+/** Reuses each plan's costed budget, so the returned function's running time is independent of the cost line count. */
 export function createWhatIfCalculator(portfolio: Portfolio): (changes: WhatIfChanges) => WhatIfResult {
   const summaries = portfolio.cropPositions.flatMap((position) => position.summaries);
-  const models = summaries.map((summary) => ({ summary, model: buildPlanModel(summary) }));
   const plannedCrops = portfolio.cropPositions
     .filter((position) => position.summaries.length > 0)
     .map((position) => ({
@@ -65,7 +65,7 @@ export function createWhatIfCalculator(portfolio: Portfolio): (changes: WhatIfCh
     }));
 
   return function calculateWhatIf(changes) {
-    const outcomes = new Map(models.map(({ summary, model }) => [summary, calculateChangedOutcome(model, changes)]));
+    const outcomes = new Map(summaries.map((summary) => [summary, calculateChangedOutcome(summary, changes)]));
     const getOutcome = (summary: PlanSummary) => outcomes.get(summary)!;
     const totals = calculateScenarioTotals(summaries, getOutcome);
     return {

@@ -13,7 +13,7 @@ import { LandscapeIllustration } from '@/components/landscape-illustration';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
-import { selectPlans } from '@/store/selectors/plans';
+import { selectHasPlans } from '@/store/selectors/plans';
 import { spacing } from '@/theme/tokens';
 
 const STEPS = [
@@ -24,7 +24,7 @@ const STEPS = [
 
 export function EmptySeasonCard() {
   const { t } = useTranslation();
-  const hasPlansInOtherSeasons = useScreenSelector((state) => selectPlans(state).length > 0);
+  const hasPlansInOtherSeasons = useScreenSelector(selectHasPlans);
   return (
     <Card style={styles.card}>
       <LandscapeIllustration />

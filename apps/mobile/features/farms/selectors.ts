@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Farm } from '@/api/records';
+import type { CropPlan, Farm } from '@/api/records';
 import { groupBy } from '@/domain/collections';
 import { calculateLandUse, listEarlierPlans, type LandUse } from '@/domain/land-use';
 import { calculateSeasonRainfall } from '@/domain/rainfall';
-import { selectFarmById, selectFarms, selectFieldsByFarm, selectRainfallByFarm } from '@/store/selectors/farms';
-import { selectPlansByFarm } from '@/store/selectors/plans';
-import { createListSelector, selectRecordTables } from '@/store/selectors/record-tables';
+import { selectFarmById, selectFarms, selectFieldsByFarm, selectUnsortedRainfallByFarm } from '@/store/selectors/farms';
+import { selectPlansByFarm, selectPlansBySeason } from '@/store/selectors/plans';
+import { createListSelector, selectRecordTables, type RecordsState } from '@/store/selectors/record-tables';
 import { selectActiveSeason, selectSeasons } from '@/store/selectors/seasons';
 
 /** One farm in the active season. */
@@ -15,13 +15,17 @@ export interface FarmOverview extends LandUse {
   seasonRainfallMm: number | null;
 }
 
+function selectActiveSeasonPlans(state: RecordsState): CropPlan[] {
+  return selectPlansBySeason(state, selectActiveSeason(state)?.id);
+}
+
 export const selectFarmOverview = createSelector(
-  [selectFarmById, selectFieldsByFarm, selectPlansByFarm, selectRainfallByFarm, selectActiveSeason],
+  [selectFarmById, selectFieldsByFarm, selectActiveSeasonPlans, selectUnsortedRainfallByFarm, selectActiveSeason],
   (farm, fields, plans, observations, season): FarmOverview | undefined => {
     if (!farm) return undefined;
-    const seasonPlans = plans.filter(({ seasonId }) => seasonId === season?.id);
+    const farmPlans = plans.filter(({ farmId }) => farmId === farm.id);
     const seasonRainfallMm = season ? calculateSeasonRainfall(observations, season) : null;
-    return { farm, seasonRainfallMm, ...calculateLandUse(fields, seasonPlans) };
+    return { farm, seasonRainfallMm, ...calculateLandUse(fields, farmPlans) };
   },
 );
 

@@ -14,7 +14,7 @@ import { normaliseLabel } from '@/domain/text';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useSession } from '@/features/session/session-context';
 import { getCropName, getPlanName } from '@/i18n/labels';
-import { selectPlans } from '@/store/selectors/plans';
+import { selectHasPlans } from '@/store/selectors/plans';
 import { PlanCard } from './plan-card';
 
 const ALL_CROPS = 'all';
@@ -22,7 +22,7 @@ const ALL_CROPS = 'all';
 export function EmptyPlanList() {
   const { t } = useTranslation();
   const { syncNow } = useSession();
-  const hasOtherSeasonPlans = useScreenSelector((state) => selectPlans(state).length > 0);
+  const hasOtherSeasonPlans = useScreenSelector(selectHasPlans);
   const startSeasonAction = { label: t('plans.list.startSeason'), onPress: () => router.navigate('/start-season') };
   return (
     <PageScrollView onRefresh={syncNow}>

@@ -11,7 +11,7 @@ import { PageScrollView } from '@/components/page/page-content';
 import { PageFooter } from '@/components/page/page-footer';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useSession } from '@/features/session/session-context';
-import { selectPlans } from '@/store/selectors/plans';
+import { selectHasPlans } from '@/store/selectors/plans';
 import { selectActiveSeason, selectSeasons } from '@/store/selectors/seasons';
 import { SeasonCard } from './season-card';
 
@@ -20,7 +20,7 @@ export function SeasonsScreen() {
   const { syncNow } = useSession();
   const seasons = useScreenSelector(selectSeasons);
   const activeSeason = useScreenSelector(selectActiveSeason);
-  const hasPlans = useScreenSelector((state) => selectPlans(state).length > 0);
+  const hasPlans = useScreenSelector(selectHasPlans);
   const addAction = { label: t('seasons.add'), icon: Plus, onPress: () => router.navigate('/season-editor') };
   return (
     <Page title={t('seasons.title')} subtitle={t('seasons.subtitle')}>

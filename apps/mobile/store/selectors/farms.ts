@@ -1,11 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { Farm, Field, Rainfall } from '@/api/records';
-import { sortByKey } from '@/domain/collections';
+import { groupBy, sortByKey } from '@/domain/collections';
 import {
   createListSelector,
   createTableSelector,
   findLiveRecord,
   joinSortKeys,
-  listLiveChildren,
   listLiveRecords,
   sortByName,
   type OptionalId,
@@ -40,13 +40,19 @@ export function selectFieldById(state: RecordsState, fieldId: OptionalId): Field
   return selectFarmById(state, field?.farmId) && field;
 }
 
+const selectRainfallGroups = createSelector([createTableSelector('rainfall')], (rainfall) =>
+  groupBy(listLiveRecords(rainfall), ({ farmId }): OptionalId => farmId),
+);
+
+/** For totals, which would otherwise sort every farm's whole history. */
+export const selectUnsortedRainfallByFarm = createListSelector(
+  [selectRainfallGroups, selectLiveFarmId],
+  (observationsByFarmId, farmId) => observationsByFarmId.get(farmId) ?? [],
+);
+
 /** Newest first. */
-export const selectRainfallByFarm = createListSelector(
-  [createTableSelector('rainfall'), selectLiveFarmId],
-  (rainfall, farmId) => {
-    const observations = listLiveChildren(rainfall, 'farmId', farmId);
-    return sortByKey(observations, ({ date, createdAt, id }) => joinSortKeys(date, createdAt, id)).reverse();
-  },
+export const selectRainfallByFarm = createListSelector([selectUnsortedRainfallByFarm], (observations) =>
+  sortByKey(observations, ({ date, createdAt, id }) => joinSortKeys(date, createdAt, id)).reverse(),
 );
 
 export function selectRainfallById(state: RecordsState, rainfallId: OptionalId): Rainfall | undefined {

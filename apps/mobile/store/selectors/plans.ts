@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { CropPlan, Field } from '@/api/records';
 import { sortByKey } from '@/domain/collections';
 import { getCropSortKey } from '@/domain/crop';
@@ -63,6 +63,12 @@ export const selectPlansByFarm = createPlanListSelector((plan, farmId) => plan.f
 export function selectPlans(state: RecordsState): CropPlan[] {
   return selectUnfilteredPlans(state, null);
 }
+
+/** Whether any season has a plan. Unlike `selectPlans`, it sorts nothing. */
+export const selectHasPlans = createSelector(
+  [createTableSelector('cropPlan'), createTableSelector('farm'), createTableSelector('season')],
+  (plans, farms, seasons) => Object.values(plans).some((plan) => isPlanLive(plan, farms, seasons)),
+);
 
 export function selectPlansByField(state: RecordsState, fieldId: OptionalId): CropPlan[] {
   return selectPlansByStoredFieldId(state, findLiveRecord(state.data.records.field, fieldId)?.id);
