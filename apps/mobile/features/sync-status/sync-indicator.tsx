@@ -5,7 +5,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { joinDetails } from '@/i18n/labels';
 import { useAppTheme } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, spacing } from '@/theme/tokens';
 import { useSyncStatus } from './use-sync-status';
 
 /** In a narrower window, measured at the default text size, the prefix would wrap beside the header's actions. */
@@ -33,7 +33,12 @@ export function SyncIndicator({ prefix }: { prefix?: string }) {
       <View>
         <Icon size={15} color={colors[color]} />
       </View>
-      <Text variant={needsAttention ? 'label' : 'bodySmall'} color={color} style={styles.text}>
+      <Text
+        variant={needsAttention ? 'label' : 'bodySmall'}
+        color={color}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Touchable>
