@@ -12,11 +12,14 @@ import { MultiSelectChip } from '@/components/forms/select-chip';
 import { PageList, PageScrollView } from '@/components/page/page-content';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
+import { sumBy } from '@/domain/decimal';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { ExportSummaryButton } from '@/features/reports/export-summary-button';
 import { getCropName, joinDetails } from '@/i18n/labels';
+import { useFormatter } from '@/i18n/use-formatter';
 import { selectPlans } from '@/store/selectors/plans';
+import { selectCropPositionsBySeason } from '@/store/selectors/portfolio';
 import { selectActiveSeason } from '@/store/selectors/seasons';
 import { spacing } from '@/theme/tokens';
 import { SummaryMatrix } from './summary-matrix';
@@ -43,13 +46,19 @@ export function SummaryView() {
 /** The matrix is the list's header, so any number of plans leaves it at the top. */
 function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
   const { t } = useTranslation();
+  const { formatTonnes } = useFormatter();
   const { filters, summaries, setFilter, clearFilters } = useSummaryFilters(activeSeasonId);
   const { selectedSummaries, setSelected, isSelected } = usePlanSelection(summaries);
-  const hasSeveralSeasons = new Set(summaries.map(({ plan }) => plan.seasonId)).size > 1;
+  const seasonIds = [...new Set(summaries.map(({ plan }) => plan.seasonId))];
+  // The Dashboard counts these tonnes as marketed, so the note explains the difference.
+  const unlinkedTonnes = useScreenSelector((state) => {
+    const positions = seasonIds.flatMap((seasonId) => selectCropPositionsBySeason(state, seasonId));
+    return sumBy(positions, (position) => position.unlinkedTonnes).toNumber();
+  });
 
   function describeContext({ plan, farm }: PlanSummary): string {
     const seasonOption = filters.seasonIds.options.find(({ value }) => value === plan.seasonId);
-    return joinDetails(hasSeveralSeasons && seasonOption?.label, farm.name);
+    return joinDetails(seasonIds.length > 1 && seasonOption?.label, farm.name);
   }
 
   const header = (
@@ -79,6 +88,7 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
           <View style={styles.matrixFooter}>
             <Text variant="caption" color="onSurfaceVariant" style={styles.note}>
               {t('summary.profitNote')}
+              {unlinkedTonnes > 0 && ` ${t('summary.unlinkedNote', { tonnes: formatTonnes(unlinkedTonnes) })}`}
             </Text>
             <ExportSummaryButton summaries={selectedSummaries} />
           </View>

@@ -137,3 +137,10 @@ describe('filters and ticks', () => {
     expect(screen.getByText('3 of 3 ticked')).toBeOnTheScreen();
   });
 });
+
+it('names the marketed tonnes that are in no plan', async () => {
+  await renderSummary(buildBaseCase({ contract: [buildContract({ cropPlanId: null })] }));
+
+  expect(screen.getByTestId('matrix-total-marketed')).toHaveTextContent('0.0 t');
+  expect(screen.getByText(/Marketed excludes 200\.0 t that is in no plan\.$/)).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ export const summary: Translations['summary'] = {
   cost: 'Koste',
   incomplete: 'Onvolledig',
   profitNote: 'Wins is voor oorhoofse koste.',
+  unlinkedNote: 'Die {{tonnes}} wat in geen plan is nie, tel nie hier as bemark nie.',
   selectionTitle: '{{selectedCount}} van {{planCount}} gemerk',
   selectAll: 'Merk alles',
   selectNone: 'Merk niks',

@@ -6,6 +6,7 @@ export const summary = {
   cost: 'Cost',
   incomplete: 'Incomplete',
   profitNote: 'Profit is before overheads.',
+  unlinkedNote: 'Marketed excludes {{tonnes}} that is in no plan.',
   selectionTitle: '{{selectedCount}} of {{planCount}} ticked',
   selectAll: 'Tick all',
   selectNone: 'Tick none',
