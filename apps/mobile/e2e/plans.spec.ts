@@ -109,3 +109,14 @@ test('a new farmer enters a published budget and sees its margin on two phones',
   await expect(secondPage.getByTestId('dashboard-profit')).toHaveText(expectedProfit);
   await secondPage.close();
 });
+
+test('digits typed inside a grouped amount stay at the cursor', async ({ page }) => {
+  await openAppWithRecords(page, buildBaseCase(), `/plan/${PLAN_ID}`);
+  const input = getInput(page, 'Cost per hectare');
+  await expect(input).toHaveValue('18\u00a0000');
+
+  for (const key of ['Home', 'ArrowRight', 'Delete', '2', '5']) await input.press(key);
+  await input.blur();
+
+  await expect(input).toHaveValue('125\u00a0000');
+});

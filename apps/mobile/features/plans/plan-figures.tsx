@@ -6,7 +6,7 @@ import type { Projection } from '@/domain/projection';
 import { describeMissingInput } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppTheme } from '@/theme/theme';
-import { radius, spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
 
 interface FigureProps {
   label: string;
@@ -20,11 +20,13 @@ function Figure({ label, value, caption, isLoss, testID }: FigureProps) {
   const { colors } = useAppTheme();
   return (
     <View accessible style={[styles.figure, { backgroundColor: colors.surface }]}>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
+        {label}
+      </Text>
       <Amount variant="title" color={isLoss ? 'error' : 'onSurface'} testID={testID}>
         {value}
       </Amount>
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} color="onSurfaceVariant" numberOfLines={2}>
         {caption}
       </Text>
     </View>
@@ -36,12 +38,19 @@ export function PlanFigures({ projection }: { projection: Projection }) {
   const { t } = useTranslation();
   const { formatRand, formatRandPerHectare } = useFormatter();
   const [missingInput] = projection.missingInputs;
+
+  function getProfitCaption(): string {
+    if (!missingInput) return t('dashboard.beforeOverheads');
+    // A line's missing values do not fit here, and its row names them.
+    return missingInput.kind === 'costLineValues' ? t('budget.incomplete') : describeMissingInput(missingInput, t);
+  }
+
   return (
     <View style={styles.row}>
       <Figure
         label={t('terms.figures.projectedProfit')}
         value={formatRand(projection.profit)}
-        caption={missingInput ? describeMissingInput(missingInput, t) : t('dashboard.beforeOverheads')}
+        caption={getProfitCaption()}
         isLoss={projection.profit?.lt(0)}
         testID="plan-profit"
       />

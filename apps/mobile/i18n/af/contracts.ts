@@ -61,7 +61,7 @@ export const contracts: Translations['contracts'] = {
     noScopeHint: 'Tel as bemark, maar nie by wins nie.',
     planExcessTitle: '{{tonnes}} meer as dié plan se oes',
     planExcessMessage: 'Jy het ander planne vir dié gewas wat die kontrak kan help vul.',
-    applyToCrop: 'Pas toe op alle planne van dié gewas',
+    applyToCrop: 'Pas toe op alle planne',
     overMarketed: 'Met dié kontrak het jy {{tonnes}} meer verkoop as wat jy verwag om te oes. Jy kan dit steeds stoor.',
     value: 'Kontrakwaarde',
     saved: 'Kontrak gestoor',
