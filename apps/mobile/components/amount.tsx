@@ -25,7 +25,10 @@ export function Amount({ children, variant = 'bodyStrong', align = 'left', ...pr
 
   return (
     <View style={[styles.container, { justifyContent: FLEX_ALIGNMENT[align] }]}>
-      <View style={[styles.content, { width: naturalWidth, alignItems: FLEX_ALIGNMENT[align] }]} onLayout={handleLayout}>
+      <View
+        style={[styles.content, { width: naturalWidth, alignItems: FLEX_ALIGNMENT[align] }]}
+        onLayout={handleLayout}
+      >
         <Text
           {...props}
           variant={variant}
