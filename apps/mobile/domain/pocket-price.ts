@@ -33,7 +33,7 @@ export function getSiloKey({ siloId, siloText }: SiloIdentity): string {
 }
 
 /** Returns the row with the latest `effectiveDate` that is not after `today`. */
-export function findBasisInForce(rows: readonly SiloBasis[], delivery: Delivery, today: string): SiloBasis | undefined {
+function findBasisInForce(rows: readonly SiloBasis[], delivery: Delivery, today: string): SiloBasis | undefined {
   const effectiveRows = rows.filter(
     (row) => row.siloId === delivery.siloId && row.commodity === delivery.crop && row.effectiveDate <= today,
   );

@@ -3,7 +3,7 @@ import { parseCalendarDate, toYearMonth } from './calendar-date';
 import { sortByKey } from './collections';
 import type { DateRange } from './season';
 
-export const QUOTE_DELAY_THRESHOLD_MS = 30 * 60 * 1000;
+const QUOTE_DELAY_THRESHOLD_MS = 30 * 60 * 1000;
 
 export function isQuoteDelayed(quote: Pick<Quote, 'sourceTimestamp'>, now: Date | number): boolean {
   return Number(now) - Date.parse(quote.sourceTimestamp) > QUOTE_DELAY_THRESHOLD_MS;

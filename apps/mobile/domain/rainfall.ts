@@ -34,7 +34,7 @@ export function sumRainfallByDate(observations: Observations): Map<string, numbe
   return sumRainfallByPeriod(observations, (date) => date);
 }
 
-export function sumRainfallByMonth(observations: Observations): Map<string, number> {
+function sumRainfallByMonth(observations: Observations): Map<string, number> {
   return sumRainfallByPeriod(observations, toYearMonth);
 }
 

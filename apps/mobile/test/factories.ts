@@ -34,7 +34,7 @@ export const PLAN_ID = buildId(9005);
 export const COST_LINE_ID = buildId(9006);
 export const CONTRACT_ID = buildId(9007);
 export const RAINFALL_ID = buildId(9008);
-export const CUSTOM_BASIS_ID = buildId(9009);
+const CUSTOM_BASIS_ID = buildId(9009);
 export const INPUT_PRICE_ID = buildId(9010);
 export const OVERHEAD_ID = buildId(9011);
 

@@ -13,13 +13,13 @@ export const FAKE_QUOTES: Quote[] = [
 ];
 
 /** Reitz has no basis. */
-export const FAKE_SILOS: Silo[] = [
+const FAKE_SILOS: Silo[] = [
   { id: 'bothaville', name: 'Bothaville', region: 'Free State' },
   { id: 'lichtenburg', name: 'Lichtenburg', region: 'North West' },
   { id: 'reitz', name: 'Reitz', region: 'Free State' },
 ];
 
-export const FAKE_BASIS: SiloBasis[] = [
+const FAKE_BASIS: SiloBasis[] = [
   { siloId: 'bothaville', commodity: 'maize-white', basis: 300, effectiveDate: '2025-05-01' },
   { siloId: 'bothaville', commodity: 'maize-yellow', basis: 300, effectiveDate: '2025-05-01' },
   { siloId: 'lichtenburg', commodity: 'maize-white', basis: 280, effectiveDate: '2025-05-01' },
