@@ -15,7 +15,8 @@ const linePath = `${newLinePath}&costLineId=${COST_LINE_ID}`;
 
 type Prepare = NonNullable<ScreenState['prepare']>;
 
-const pressByRole = (page: Page, role: 'radio' | 'checkbox', name: string) => page.getByRole(role, { name }).click();
+const pressByRole = (page: Page, role: 'radio' | 'checkbox', name: string) =>
+  page.getByRole(role, { name, exact: true }).click();
 const openMenu: Prepare = (page, t) => pressButton(page, t('common.moreActions'));
 const showItemised: Prepare = (page, t) => pressTab(page, t('budget.modes.itemised'));
 
