@@ -196,3 +196,17 @@ describe('the price calculator', () => {
     expect(screen.getByRole('button', { name: 'Delivery silo: Oom Piet se meul' })).toBeOnTheScreen();
   });
 });
+
+it('saves no price when another phone changes the crop during the confirmation', async () => {
+  const { api, triggerSync } = await renderScreen(MARKET_TAB_PATH);
+  await pressButton('Use as plan price');
+  api.seedRecords({
+    cropPlan: [{ ...plan, crop: 'soybeans', planPrice: 7300, updatedAt: '2027-01-09T08:00:00.000Z' }],
+  });
+  await triggerSync();
+
+  await pressButton('Use as plan price');
+
+  expect(screen.getByText('Not saved: another phone deleted this plan or changed its crop.')).toBeOnTheScreen();
+  expect(api.getRecords('cropPlan')).toMatchObject([{ planPrice: 7300 }]);
+});

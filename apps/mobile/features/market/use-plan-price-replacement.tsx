@@ -3,6 +3,7 @@ import type { CropPlan, Quote, RecordEdit } from '@/api/records';
 import { buildProfitRow, ComparisonTable } from '@/components/comparison-table';
 import { useConfirmation } from '@/components/overlays/confirmation';
 import { showToast } from '@/components/overlays/toast';
+import { isSameCrop } from '@/domain/crop';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { getSiloKey } from '@/domain/pocket-price';
 import { calculateProjection } from '@/domain/projection';
@@ -81,7 +82,10 @@ export function usePlanPriceReplacement() {
 
     // A sync may have edited or deleted the plan while the confirmation was open.
     const latestPlan = selectPlanById(store.getState(), plan.id);
-    if (latestPlan) saveRecordsInBackground([buildPlanPriceEdit(latestPlan, newPrice)], t('market.replace.saved'));
-    else showToast({ message: t('common.missingRecord.message'), isError: true });
+    if (latestPlan && isSameCrop(latestPlan, plan)) {
+      saveRecordsInBackground([buildPlanPriceEdit(latestPlan, newPrice)], t('market.replace.saved'));
+    } else {
+      showToast({ message: t('market.replace.planChanged'), isError: true });
+    }
   };
 }

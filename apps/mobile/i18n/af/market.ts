@@ -87,6 +87,7 @@ export const market: Translations['market'] = {
     sample: 'Dit kom van ’n voorbeeldprys.',
     keep: 'Hou huidige prys',
     saved: 'Planprys bygewerk',
+    planChanged: 'Nie gestoor nie: ’n ander foon het hierdie plan geskrap of sy gewas verander.',
   },
   calculator: {
     open: 'Bereken dit vanaf SAFEX',

@@ -84,6 +84,7 @@ export const market = {
     sample: 'It comes from a sample price.',
     keep: 'Keep current price',
     saved: 'Plan price updated',
+    planChanged: 'Not saved: another phone deleted this plan or changed its crop.',
   },
   calculator: {
     open: 'Work it out from SAFEX',
