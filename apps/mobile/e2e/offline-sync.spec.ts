@@ -58,7 +58,7 @@ test('an offline edit that another phone replaced can be restored', async ({ pag
   await fillInput(page, 'Hectares', '120');
   await setOffline(page, true);
   await pressButton(page, 'Save');
-  await pressButton(page, /offline, 1 waiting$/);
+  await pressButton(page, /Offline, 1 waiting$/);
   await pushRecords(account, { field: [buildField({ hectares: 90 })] });
 
   await setOffline(page, false);

@@ -63,9 +63,8 @@ captureScreens([
   {
     name: 'summary-filter',
     path: SUMMARY_PATH,
-    // A menu closes when the viewport is resized, so the content must fit the initial one.
-    records: emptySeason,
-    prepare: (page, t) => openDropdown(page, t('summary.filters.seasonIds')),
+    records,
+    openMenu: (page, t) => openDropdown(page, t('summary.filters.seasonIds')),
   },
   {
     name: 'summary-none-ticked',

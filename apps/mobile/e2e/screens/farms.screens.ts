@@ -73,7 +73,7 @@ captureScreens([
     name: 'season-menu',
     path: '/farms',
     records,
-    prepare: (page, t) => openDropdown(page, t('terms.recordTypes.season')),
+    openMenu: (page, t) => openDropdown(page, t('terms.recordTypes.season')),
   },
   { name: 'seasons-list', path: '/seasons', records },
   { name: 'seasons-empty', path: '/seasons', records: {} },

@@ -14,6 +14,8 @@ export interface ScreenState {
   setUp?: (page: Page) => Promise<unknown>;
   /** Brings the loaded screen into the state to capture. */
   prepare?: (page: Page, t: TFunction, account: TestAccount) => Promise<unknown>;
+  /** Runs after each resize, which closes a dropdown's menu. */
+  openMenu?: (page: Page, t: TFunction) => Promise<unknown>;
 }
 
 const LANGUAGES = ['en', 'af'] as const;
@@ -56,7 +58,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves each state in both languages, schemes and widths, and fails on a truncated amount or a serious axe finding. */
 export function captureScreens(states: ScreenState[]): void {
-  for (const { name, path, records, setUp, prepare } of states) {
+  for (const { name, path, records, setUp, prepare, openMenu } of states) {
     for (const language of LANGUAGES) {
       test(`${name} ${language}`, async ({ page }) => {
         const account = await createAccount(records);
@@ -64,13 +66,15 @@ export function captureScreens(states: ScreenState[]): void {
         await openApp(page, { account: records && account, path, language });
         await expect(page.getByRole('heading').first()).toBeVisible();
         if (!setUp) await page.waitForLoadState('networkidle');
-        await prepare?.(page, createI18n(language).t, account);
+        const { t } = createI18n(language);
+        await prepare?.(page, t, account);
 
         for (const [index, { width, height }] of VIEWPORTS.entries()) {
           await page.setViewportSize({ width, height });
           await page.waitForTimeout(LAYOUT_DELAY_MS);
           const fullHeight = Math.min(height + (await measureOverflowHeight(page)), MAX_IMAGE_HEIGHT);
           await page.setViewportSize({ width, height: fullHeight });
+          await openMenu?.(page, t);
           for (const colorScheme of COLOR_SCHEMES) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(LAYOUT_DELAY_MS);
