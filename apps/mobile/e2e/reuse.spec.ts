@@ -94,7 +94,7 @@ async function enterBudget(page: Page, { costs, litres }: CropPlanInput, isFirst
   if (isFirstCrop) {
     await page.getByRole('radio', { name: 'Fuel' }).click();
     await typeValue(page, 'Name', 'Diesel');
-    await selectOption(page, 'Unit', 'l');
+    await selectOption(page, 'Unit', 'litre');
     await typeValue(page, 'Unit price', '22');
     await page.getByRole('checkbox', { name: 'Add to the input price list' }).click();
   } else {

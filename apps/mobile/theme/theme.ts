@@ -34,7 +34,8 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors) {
         level2: surface,
         level3: surface,
         level4: surface,
-        level5: surface,
+        // Menus use this level, and a shadow does not show on a dark ground.
+        level5: baseTheme.dark ? colors.surfaceVariant : surface,
       },
     },
   };

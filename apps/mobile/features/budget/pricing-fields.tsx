@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
@@ -19,6 +20,12 @@ function usePricingForm() {
   return { ...form, pricing: useWatch({ control: form.control, name: 'pricing' }) };
 }
 
+/** Spells out the one-letter symbols, which are unreadable without a number before them. */
+function getUnitOptionLabel(unit: string, t: TFunction): string {
+  if (unit === 'l') return t('budget.pricing.options.litre');
+  return unit === 't' ? t('budget.pricing.options.tonne') : getUnitName(unit, t);
+}
+
 export function UnitField() {
   const { t } = useTranslation();
   const { setValue, clearErrors, pricing } = usePricingForm();
@@ -33,7 +40,7 @@ export function UnitField() {
   return (
     <Select
       label={t('budget.pricing.unit')}
-      options={[...units].map((unit) => ({ value: unit, label: getUnitName(unit, t) }))}
+      options={[...units].map((unit) => ({ value: unit, label: getUnitOptionLabel(unit, t) }))}
       value={pricing.unit}
       onChange={changeUnit}
     />
@@ -45,7 +52,7 @@ export function PricedPerField() {
   const { control, clearErrors, pricing } = usePricingForm();
   const options = listPricedPerOptions(pricing.unit).map((value) => ({
     value,
-    label: value === 'appliedUnit' ? getUnitName(pricing.unit, t) : t(`budget.pricing.options.${value}`),
+    label: value === 'appliedUnit' ? getUnitOptionLabel(pricing.unit, t) : t(`budget.pricing.options.${value}`),
   }));
   return (
     <SelectField

@@ -60,7 +60,7 @@ it('adds an entry and links the lines with its name and unit', async () => {
 
   await fillInput('Name', 'diesel');
   await selectOption('Category', 'Fuel');
-  await selectOption('Unit', 'l');
+  await selectOption('Unit', 'litre');
   await fillInput('Price', '23');
   await pressByRole('checkbox', /Use for 1 matching cost/);
   await pressButton('Save');

@@ -38,6 +38,7 @@ export const budget: Translations['budget'] = {
     unit: 'Eenheid',
     pricedPer: 'Prys per',
     options: {
+      litre: 'liter',
       tonne: 'ton',
       bag50Kg: '50 kg-sak',
       kilogramBag: 'sak van … kg',

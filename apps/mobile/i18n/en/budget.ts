@@ -35,6 +35,7 @@ export const budget = {
     unit: 'Unit',
     pricedPer: 'Priced per',
     options: {
+      litre: 'litre',
       tonne: 'tonne',
       bag50Kg: '50 kg bag',
       kilogramBag: 'bag of … kg',

@@ -15,7 +15,7 @@ export const reuse = {
     fromHeading: 'Copy from',
     ontoHeading: 'Copy onto',
     selectCrop: 'All of this crop',
-    selectNone: 'Untick all',
+    selectNone: 'Tick none',
     lineCount_one: '{{count}} cost',
     lineCount_other: '{{count}} costs',
     willBeReplaced: 'Budget will be replaced',
