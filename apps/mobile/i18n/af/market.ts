@@ -84,7 +84,7 @@ export const market: Translations['market'] = {
     firstTitle: 'Gebruik dit as planprys?',
     lockedTonnes: 'Jou {{tonnes}} onder kontrak behou die vasgestelde prys.',
     otherSilo: 'Hierdie prys is vir {{silo}}, maar die plan lewer by {{planSilo}}.',
-    sample: 'Dit kom van ’n voorbeeldprys.',
+    sample: 'Die nuwe prys is net ’n voorbeeld.',
     keep: 'Hou huidige prys',
     saved: 'Planprys bygewerk',
     planChanged: 'Nie gestoor nie: ’n ander foon het hierdie plan geskrap of sy gewas verander.',

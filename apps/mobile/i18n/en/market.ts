@@ -81,7 +81,7 @@ export const market = {
     firstTitle: 'Set the plan price?',
     lockedTonnes: 'Your {{tonnes}} under contract keep their locked price.',
     otherSilo: 'This price is for {{silo}}, but the plan delivers to {{planSilo}}.',
-    sample: 'It comes from a sample price.',
+    sample: 'The new price is only a sample.',
     keep: 'Keep current price',
     saved: 'Plan price updated',
     planChanged: 'Not saved: another phone deleted this plan or changed its crop.',
