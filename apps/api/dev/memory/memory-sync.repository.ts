@@ -47,11 +47,14 @@ export class MemorySyncRepository implements SyncRepository {
     }
   }
 
-  async readChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage> {
-    const rows = [...this.database.state.records.values()]
+  async readChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage> {
+    const newRows = [...this.database.state.records.values()]
       .filter((row) => row.ownerId === ownerId && row.syncedAt > since)
-      .sort((first, second) => first.syncedAt - second.syncedAt)
-      .slice(0, limit);
+      .sort((first, second) => first.syncedAt - second.syncedAt);
+    const limitRows = recordTypes.flatMap(
+      (type) => newRows.filter((row) => row.recordType === type).at(limitPerType - 1) ?? [],
+    );
+    const rows = newRows.filter((row) => limitRows.every(({ syncedAt }) => row.syncedAt <= syncedAt));
     const changes = recordTypes.flatMap((recordType) =>
       rows.filter((row) => row.recordType === recordType).map(({ record }) => ({ recordType, record })),
     );

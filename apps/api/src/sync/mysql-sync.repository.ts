@@ -12,21 +12,24 @@ import type {
 } from './sync.repository.js';
 import type { Change } from './sync.schemas.js';
 
-const pageCandidateQueries = recordTypes.map(
-  (recordType, typeIndex) => `(
-    select ${typeIndex} as type_index, synced_at from ${recordTables[recordType].name}
-    where owner_id = :ownerId and synced_at > :since order by synced_at limit :limit)`,
-);
+const tableRangeQueries = recordTypes.map((recordType, typeIndex) => {
+  const newRows = `${recordTables[recordType].name} where owner_id = :ownerId and synced_at > :since`;
+  return `
+    select ${typeIndex} as typeIndex, min(synced_at) as minSyncedAt, max(synced_at) as maxSyncedAt,
+      (select synced_at from ${newRows} order by synced_at limit 1 offset :offset) as limitSyncedAt
+    from ${newRows} having minSyncedAt is not null`;
+});
 
-/** Finds, from the indexes alone, which tables have rows in a page and where the page ends in each. */
-const PAGE_BOUNDS_SQL = `
-  select type_index as typeIndex, max(synced_at) as maxSyncedAt
-  from (${pageCandidateQueries.join(' union all ')} order by synced_at limit :limit) as page
-  group by type_index order by type_index`;
+/** Reads the indexes only. A limit over all tables would need a merge, which costs as much as reading the rows. */
+const TABLE_RANGES_SQL = `${tableRangeQueries.join(' union all ')} order by typeIndex`;
 
-interface PageBound {
+/** The rows of one table that are newer than the cursor. */
+interface TableRange {
   typeIndex: number;
+  minSyncedAt: number;
   maxSyncedAt: number;
+  /** The row at which the table reaches its limit, or null when it has fewer rows. */
+  limitSyncedAt: number | null;
 }
 
 @Injectable()
@@ -64,9 +67,9 @@ export class MysqlSyncRepository implements SyncRepository {
     );
   }
 
-  readChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage> {
+  readChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage> {
     return this.knex.transaction(
-      (transaction) => new MysqlSyncRepository(transaction).selectChangePage(ownerId, since, limit),
+      (transaction) => new MysqlSyncRepository(transaction).selectChangePage(ownerId, since, limitPerType),
       { isolationLevel: 'repeatable read' },
     );
   }
@@ -90,17 +93,25 @@ export class MysqlSyncRepository implements SyncRepository {
       );
   }
 
-  private async selectChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage> {
-    const [bounds] = await this.knex.raw<[PageBound[]]>(PAGE_BOUNDS_SQL, { ownerId, since, limit });
-    const changes: Change[] = [];
-    for (const { typeIndex, maxSyncedAt } of bounds) {
-      const recordType = recordTypes[typeIndex];
-      const records = await this.selectRecords(ownerId, recordType, (query) =>
-        query.whereBetween('synced_at', [since + 1, maxSyncedAt]).orderBy('synced_at'),
-      );
-      for (const record of records) changes.push({ recordType, record });
-    }
-    return { changes, maxSyncedAt: Math.max(since, ...bounds.map((bound) => bound.maxSyncedAt)) };
+  private async selectChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage> {
+    const bindings = { ownerId, since, offset: limitPerType - 1 };
+    const [ranges] = await this.knex.raw<[TableRange[]]>(TABLE_RANGES_SQL, bindings);
+    const latestSyncedAt = Math.max(since, ...ranges.map((range) => range.maxSyncedAt));
+    const maxSyncedAt = Math.min(latestSyncedAt, ...ranges.flatMap((range) => range.limitSyncedAt ?? []));
+
+    // Queued together, so that MySQL runs the next query while the previous rows are converted.
+    const changesByTable = await Promise.all(
+      ranges
+        .filter((range) => range.minSyncedAt <= maxSyncedAt)
+        .map(async ({ typeIndex }): Promise<Change[]> => {
+          const recordType = recordTypes[typeIndex];
+          const records = await this.selectRecords(ownerId, recordType, (query) =>
+            query.whereBetween('synced_at', [since + 1, maxSyncedAt]).orderBy('synced_at'),
+          );
+          return records.map((record) => ({ recordType, record }));
+        }),
+    );
+    return { changes: changesByTable.flat(), maxSyncedAt };
   }
 
   private async selectRecords(

@@ -42,7 +42,9 @@ class RecordTable {
   }
 
   toRecord(ownerId: string, row: unknown[]): SyncRecord {
-    const record: Record<string, unknown> = { ownerId };
+    // An empty literal reserves more property slots than `{ ownerId }`, which makes JSON.stringify faster.
+    const record: Record<string, unknown> = {};
+    record.ownerId = ownerId;
     this.fields.forEach(({ name, kind }, index) => {
       if (row[index] !== null) record[name] = toFieldValue(kind, row[index]);
     });

@@ -37,8 +37,8 @@ export abstract class SyncRepository {
   abstract findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]>;
   /** `writes` must not be empty. Of two writes with one id, the later entry is kept. */
   abstract upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void>;
-  /** Reads, from one snapshot, the `limit` records with the lowest `syncedAt` above `since`. */
-  abstract readChangePage(ownerId: string, since: number, limit: number): Promise<ChangePage>;
+  /** Reads, from one snapshot, the records above `since` in `syncedAt` order, until one type has `limitPerType`. */
+  abstract readChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage>;
 
   abstract getEpoch(): Promise<string>;
   abstract updateEpoch(epoch: string): Promise<void>;

@@ -11,8 +11,8 @@ import { validateChange } from './validate-change.js';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-/** About 100 kB compressed, which a slow mobile connection transfers within the app's request timeout. */
-const PULL_PAGE_SIZE = 2500;
+/** A typical page is then about 150 kB compressed, which a slow connection transfers within the app's timeout. */
+const PULL_LIMIT_PER_TYPE = 2000;
 
 /** A valid record, and the index of its change in the request. */
 interface Candidate {
@@ -65,11 +65,13 @@ export class SyncService {
 
     const since = parseCursor(cursor);
     const page =
-      since < state.lastSyncedAt ? await this.repository.readChangePage(ownerId, since, PULL_PAGE_SIZE) : undefined;
+      since < state.lastSyncedAt
+        ? await this.repository.readChangePage(ownerId, since, PULL_LIMIT_PER_TYPE)
+        : undefined;
     return {
       changes: page?.changes ?? [],
       nextCursor: page ? formatCursor(page.maxSyncedAt) : cursor,
-      hasMore: page?.changes.length === PULL_PAGE_SIZE,
+      hasMore: page !== undefined && page.changes.length > 0 && page.maxSyncedAt < state.lastSyncedAt,
       epoch: state.epoch,
       serverTime: new Date().toISOString(),
     };

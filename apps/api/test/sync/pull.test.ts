@@ -53,8 +53,10 @@ describe('GET /sync/pull', () => {
     expect(await pullPage(user, nextCursor)).toMatchObject({ changes: [], hasMore: false, nextCursor });
   });
 
-  it('splits 3 000 records of all types into two pages without a gap or an overlap', async ({ user }) => {
-    const batches = Array.from({ length: 6 }, () => buildChanges(user, 500));
+  it('splits 3 000 interleaved records into two pages without a gap or an overlap', async ({ user }) => {
+    const batches = Array.from({ length: 6 }, () =>
+      Array.from({ length: 500 }, (_, index) => buildChange(user, index % 5 === 0 ? 'cropPlan' : 'costLine')),
+    );
     for (const batch of batches) await pushChanges(user, batch);
 
     const firstPage = await pullPage(user);
