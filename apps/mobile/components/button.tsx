@@ -40,7 +40,7 @@ export function Button({ label, onPress, variant = 'primary', icon: Icon, isLoad
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {Icon && !isLoading && <Icon size={19} color={colors[content]} />}
+      {Icon && !isLoading && <Icon size={19} color={colors[content]} style={styles.icon} />}
       <Text variant="bodyStrong" color={content} align="center" style={styles.label}>
         {label}
       </Text>
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   },
   textButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
   disabled: { opacity: 0.45 },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });
