@@ -39,7 +39,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, a worker's first screen test transforms every module that the routes import.
+  testTimeout: 600_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
     createNodeProject('logic', {
