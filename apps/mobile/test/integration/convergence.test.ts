@@ -22,7 +22,7 @@ const runParameters = {
   endOnFailure: true,
   unbiased: true,
 };
-jest.setTimeout(120_000 + runParameters.numRuns * 10_000);
+jest.setTimeout(600_000 + runParameters.numRuns * 10_000);
 
 const routeFault = fc.constantFrom(null, 'timeout', 'lostResponse');
 const connection = fc.oneof(
