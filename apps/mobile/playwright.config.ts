@@ -35,7 +35,8 @@ export default defineConfig({
     },
     {
       ...serverOptions,
-      command: `expo export --platform web dev && serve --single --no-clipboard --listen ${PREVIEW_PORT} dev/dist`,
+      // Metro's cache keeps the EXPO_PUBLIC_API_PORT of an earlier export, so it is cleared.
+      command: `expo export --clear --platform web dev && serve --single --no-clipboard --listen ${PREVIEW_PORT} dev/dist`,
       url: PREVIEW_URL,
       env: { EXPO_PUBLIC_API_PORT: String(API_PORT), EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
     },
