@@ -36,7 +36,8 @@ export default defineConfig({
     {
       ...serverOptions,
       // Metro's cache keeps the EXPO_PUBLIC_API_PORT of an earlier export, so it is cleared.
-      command: `expo export --clear --platform web dev && serve --single --no-clipboard --listen ${PREVIEW_PORT} dev/dist`,
+      // Without --output-dir, Expo reads `dev` as the value of --clear.
+      command: `expo export --clear --platform web --output-dir dist dev && serve --single --no-clipboard --listen ${PREVIEW_PORT} dev/dist`,
       url: PREVIEW_URL,
       env: { EXPO_PUBLIC_API_PORT: String(API_PORT), EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
     },
