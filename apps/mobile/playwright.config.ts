@@ -1,9 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import { getTestDatabaseUrl } from './test/integration/test-database';
 
 const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const databaseUrl = process.env.TEST_DATABASE_URL ?? 'mysql://root@127.0.0.1:3306/siloplan_test';
+// A database of its own, because the server's tests replace the market data in theirs.
+const databaseUrl = getTestDatabaseUrl('_browser');
 const serverOptions = { reuseExistingServer: !process.env.CI, timeout: 600_000 };
 
 export default defineConfig({
