@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
+import { waitForFrame } from '@/components/wait-for-frame';
 import type { ImportKind } from '@/domain/import/columns';
 import { MAX_FILE_BYTES, readTable, type FileError, type Table } from '@/domain/import/read-table';
 import { useServices } from '@/services/services';
-import { waitForFrame } from './wait-for-frame';
 
 /** Has neither `table` nor `error` while it is being read. */
 interface ImportFile {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
 import type { RecordEdit } from '@/api/records';
+import { waitForFrame } from '@/components/wait-for-frame';
 import { buildPreview, type ParsedTable } from '@/domain/import/parse-table';
 import { useRecordActions } from '@/features/records/use-record-actions';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import type { ImportDefinition } from './import-definitions';
 import type { ImportTarget } from './use-import-target';
-import { waitForFrame } from './wait-for-frame';
 
 /** A failed write leaves `edits` in memory, so the preview keeps the earlier `savedRecords` and a retry reuses the ids. */
 interface Submission<Values> {

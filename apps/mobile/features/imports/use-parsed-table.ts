@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { waitForFrame } from '@/components/wait-for-frame';
 import { getToday } from '@/domain/calendar-date';
 import type { Importer } from '@/domain/import/importer';
 import { parseTable, type ParsedTable } from '@/domain/import/parse-table';
@@ -6,7 +7,6 @@ import type { Answers, Question } from '@/domain/import/questions';
 import type { Table } from '@/domain/import/read-table';
 import { selectSilos } from '@/features/silos/silo-reference';
 import { useAppStore } from '@/store/hooks';
-import { waitForFrame } from './wait-for-frame';
 
 type ParseState<Values> = ParsedTable<Values> | Question | { type: 'parsing'; percent: number } | { type: 'failed' };
 

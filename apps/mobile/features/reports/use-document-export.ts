@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { waitForFrame } from '@/components/wait-for-frame';
 import { getToday } from '@/domain/calendar-date';
 import { useRequest } from '@/features/auth/use-request';
 import { useFormatter, useLanguage } from '@/i18n/use-formatter';
@@ -19,8 +20,6 @@ export type DocumentSource = {
   | { buildSheets: (state: RootState, context: ReportContext) => DataSheet[] }
 );
 
-const FRAME_DURATION_MS = 16;
-
 /** Builds and shares one document at a time. `onFailure` receives the translated message. */
 export function useDocumentExport(
   source: DocumentSource,
@@ -38,7 +37,7 @@ export function useDocumentExport(
   /** Waits for the render, because a builder blocks the JavaScript thread. */
   async function showProgress(percent: number): Promise<void> {
     setProgressPercent(percent);
-    await new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS));
+    await waitForFrame();
   }
 
   async function exportDocument(): Promise<void> {
