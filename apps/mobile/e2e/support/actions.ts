@@ -1,5 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { API_URL } from './addresses';
+
+const HOVER_TIMEOUT_MS = 2000;
 
 // Screens below the current one stay in the document, so each locator takes the last visible match.
 
@@ -15,12 +17,21 @@ export function fillInput(page: Page, label: string, text: string): Promise<void
   return getInput(page, label).fill(text);
 }
 
+/**
+ * A click keeps the first element that it resolves. A sheet is invisible until its animation starts, so that element
+ * can be a control of the same name below it. Hovering resolves the locator again until nothing covers the match.
+ */
+async function pressUncovered(locator: Locator): Promise<void> {
+  await expect(() => locator.hover({ timeout: HOVER_TIMEOUT_MS })).toPass();
+  await locator.click();
+}
+
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return pressUncovered(page.getByRole('button', { name, exact: true }).last());
 }
 
 export function pressTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).last().click();
+  return pressUncovered(page.getByRole('tab', { name, exact: true }).last());
 }
 
 export function openDropdown(page: Page, label: string): Promise<void> {
