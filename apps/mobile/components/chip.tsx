@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useAppTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
@@ -105,17 +105,21 @@ export function ChipGroup<Value extends string>({
       ))}
     </View>
   );
-  if (!isScrollable) return group;
+  return isScrollable ? <ChipScrollView ref={scrollViewRef}>{group}</ChipScrollView> : group;
+}
+
+/** A row of chips inside a page's padding that scrolls sideways to the screen's edges. */
+export function ChipScrollView({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
   return (
     <ScrollView
-      ref={scrollViewRef}
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      {group}
+      {children}
     </ScrollView>
   );
 }
@@ -135,5 +139,5 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screenPadding, marginVertical: -spacing.xs },
-  scrollContent: { paddingHorizontal: spacing.screenPadding, paddingVertical: spacing.xs },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.screenPadding, paddingVertical: spacing.xs },
 });
