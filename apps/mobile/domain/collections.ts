@@ -28,5 +28,6 @@ export function hasSameItems<Item>(
   right: readonly Item[],
   isSameItem: (leftItem: Item, rightItem: Item | undefined) => boolean = Object.is,
 ): boolean {
+  if (left === right) return true;
   return left.length === right.length && left.every((item, index) => isSameItem(item, right[index]));
 }

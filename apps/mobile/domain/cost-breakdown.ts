@@ -2,7 +2,7 @@ import type Big from 'big.js';
 import type { CostCategory } from '@/api/records';
 import { compareText } from './collections';
 import type { CostLineInput } from './cost-line';
-import { calculatePercent, fromCents, sumBy, toCents, ZERO } from './decimal';
+import { calculatePercent, fromCents, multiplyToCents, sumBy, toCents } from './decimal';
 import type { PlanModel } from './plan-model';
 import { normaliseLabel } from './text';
 
@@ -27,31 +27,28 @@ function buildCategoryCost({ category, label }: CostLineInput, cents: bigint): C
   return { key: `other:${normaliseLabel(label)}`, category, label: label.trim() || null, cents };
 }
 
-/** Returns each usable line's cost for the whole plan. Rounding the running total makes them add up to `totalCost`. */
+/** Returns each usable line's cost for the whole plan. They add up to `totalCost`. */
 export function listCategoryCosts({ budgetCost, hectares }: PlanModel, totalCost: Big): CategoryCost[] {
   if (budgetCost.lineCosts.length === 0)
     return [{ key: 'combined', category: 'combined', label: null, cents: toCents(totalCost) }];
 
-  const categoryCosts: CategoryCost[] = [];
-  let runningCostPerHa = ZERO;
-  let previousCents = 0n;
-  for (const { costLine, costPerHa } of budgetCost.lineCosts) {
-    if (!costPerHa) continue;
-    runningCostPerHa = runningCostPerHa.plus(costPerHa);
-    const runningCents = toCents(runningCostPerHa.times(hectares));
-    categoryCosts.push(buildCategoryCost(costLine, runningCents - previousCents));
-    previousCents = runningCents;
-  }
-  return categoryCosts;
+  const usableLines = budgetCost.lineCosts.filter(({ costPerHa }) => costPerHa);
+  const lineCents = multiplyToCents(
+    usableLines.map(({ costPerHa }) => costPerHa!),
+    hectares,
+  );
+  return usableLines.map(({ costLine }, index) => buildCategoryCost(costLine, lineCents[index]!));
 }
 
 /** Adds the costs of `summaries` by category, with `other` split by label. Largest first, without zero amounts. */
 export function calculateCostBreakdown(summaries: readonly { categoryCosts: CategoryCost[] }[]): CostBreakdownItem[] {
   const totalByKey = new Map<string, CategoryCost>();
-  for (const cost of summaries.flatMap(({ categoryCosts }) => categoryCosts)) {
-    const total = totalByKey.get(cost.key);
-    if (total) total.cents += cost.cents;
-    else totalByKey.set(cost.key, { ...cost });
+  for (const { categoryCosts } of summaries) {
+    for (const cost of categoryCosts) {
+      const total = totalByKey.get(cost.key);
+      if (total) total.cents += cost.cents;
+      else totalByKey.set(cost.key, { ...cost });
+    }
   }
 
   const totals = [...totalByKey.values()]

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { enumValues } from '@/api/generated/limits';
 import type { CostCategory, CostLine, FarmInputPrice, RecordDraft } from '@/api/records';
-import { divide, takePercent } from './decimal';
+import { multiplyByFraction, toFraction } from './decimal';
 
 /** A stored cost line, or one that a form has not saved yet. */
 export type CostLineInput = RecordDraft<'costLine'>;
@@ -36,8 +36,8 @@ export function listMissingFields(line: CostLineInput): CostLineField[] {
 
 /** Returns the cost of `quantity` applied units, at `unitPrice` per `packSize` of them. */
 export function calculateQuantityCost(quantity: Big, unitPrice: number, packSize: number | null | undefined): Big {
-  const cost = quantity.times(unitPrice);
-  return packSize && packSize !== 1 ? divide(cost, packSize) : cost;
+  const price = Big(unitPrice);
+  return packSize && packSize !== 1 ? multiplyByFraction(quantity, price, packSize) : quantity.times(price);
 }
 
 /** Returns the line's cost per hectare at expected yield, or `null` when an input is missing. */
@@ -52,10 +52,14 @@ export function calculateLineCostPerHa(line: CostLineInput, context: CostLineCon
       return line.perTonne == null ? null : context.yieldExpected.times(line.perTonne);
     case 'percentOfRevenue':
       if (line.revenuePercent == null || !context.expectedRevenue) return null;
-      return divide(takePercent(context.expectedRevenue, line.revenuePercent), context.hectares);
+      return multiplyByFraction(context.expectedRevenue, toFraction(line.revenuePercent), context.hectares);
     case 'interest':
       if (line.annualInterestPercent == null || line.interestMonthCount == null || !context.principalPerHa) return null;
-      return divide(takePercent(context.principalPerHa, line.annualInterestPercent).times(line.interestMonthCount), 12);
+      return multiplyByFraction(
+        context.principalPerHa,
+        toFraction(line.annualInterestPercent).times(line.interestMonthCount),
+        12,
+      );
   }
 }
 

@@ -29,7 +29,7 @@ export interface CropPosition extends ContractTotals {
 function calculateCropPosition(identity: CropIdentity, summaries: PlanSummary[], contracts: Contract[]): CropPosition {
   const contractTotals = sumContracts(contracts);
   const { marketedTonnes } = contractTotals;
-  const productionTonnes = sumBy(summaries, ({ projection }) => projection.productionTonnes);
+  const productionTonnes = sumBy(summaries, ({ expected }) => expected.productionTonnes);
   const pessimisticTonnes = sumBy(summaries, ({ pessimistic }) => pessimistic.productionTonnes);
   const shortfallTonnes = calculateShortfall(marketedTonnes, productionTonnes);
   const unlinkedContracts = contracts.filter(

@@ -1,6 +1,16 @@
 import Big from 'big.js';
-import { assert, integer, property } from 'fast-check';
-import { divide, divideOrNull, roundToCent, toScaledInteger, ZERO } from './decimal';
+import { array, assert, integer, nat, property } from 'fast-check';
+import {
+  divide,
+  divideOrNull,
+  multiplyByFraction,
+  multiplyToCents,
+  roundToCent,
+  sumBy,
+  toCents,
+  toScaledInteger,
+  ZERO,
+} from './decimal';
 
 describe('roundToCent', () => {
   it.each([
@@ -33,6 +43,34 @@ describe('divide', () => {
       property(decimal, nonZeroDecimal, (dividend, divisor) => {
         const difference = divide(dividend, divisor).minus(dividend.div(divisor));
         expect(difference.abs().toNumber()).toBeLessThanOrEqual(1e-20);
+      }),
+    );
+  });
+});
+
+describe('multiplyByFraction', () => {
+  it('multiplies before it divides', () => {
+    expect(multiplyByFraction(Big(3), Big(100), 3).toFixed()).toBe('100');
+  });
+});
+
+describe('multiplyToCents', () => {
+  it('rounds the running total, not each product', () => {
+    expect(multiplyToCents([Big('100.01'), Big('100.01')], Big('1.5')).map(Number)).toEqual([15_002, 15_001]);
+  });
+
+  it('rounds up a half cent that a truncated quotient falls short of', () => {
+    expect(multiplyToCents([divide(Big('0.01'), 6)], Big(3)).map(Number)).toEqual([1]);
+  });
+
+  it('adds up to the rounded product of the sum', () => {
+    const rate = nat().map((value) => divide(Big(value), 600));
+    const quantity = nat(1e9).map((value) => Big(`${value}e-4`));
+
+    assert(
+      property(array(rate), quantity, (rates, hectares) => {
+        const totalCents = multiplyToCents(rates, hectares).reduce((sum, cents) => sum + cents, 0n);
+        expect(String(totalCents)).toBe(String(toCents(sumBy(rates, (value) => value).times(hectares))));
       }),
     );
   });

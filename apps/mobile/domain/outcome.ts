@@ -1,5 +1,5 @@
 import Big, { type BigSource } from 'big.js';
-import { adjustByPercent, clampToZero, roundToCent, ZERO } from './decimal';
+import { adjustByPercent, clampToZero, isZero, roundToCent } from './decimal';
 import { calculateCostPerHa, type PlanModel } from './plan-model';
 import { calculateSales, calculateShortfall } from './sales';
 
@@ -35,18 +35,21 @@ export interface Outcome {
 
 function calculateBuyOut(model: PlanModel, shortfallTonnes: Big, enteredPrice: Scenario['buyOutPrice']) {
   const lockedPrice = model.contractTotals.averageLockedPrice;
-  if (!lockedPrice || shortfallTonnes.eq(ZERO)) return null;
+  if (!lockedPrice || isZero(shortfallTonnes)) return null;
   const higherPrice = model.planPrice?.gt(lockedPrice) ? model.planPrice : lockedPrice;
   const price = Big(enteredPrice ?? roundToCent(adjustByPercent(higherPrice, BUY_OUT_PREMIUM_PERCENT)));
   return { price, cost: roundToCent(shortfallTonnes.times(clampToZero(price.minus(lockedPrice)))) };
 }
 
 export function calculateOutcome(model: PlanModel, scenario: Scenario = {}): Outcome {
-  const yieldPerHa = Big(scenario.yieldPerHa ?? model.yieldExpected);
+  const yieldPerHa = scenario.yieldPerHa == null ? model.yieldExpected : Big(scenario.yieldPerHa);
   const pricePerTonne = scenario.pricePerTonne == null ? model.planPrice : Big(scenario.pricePerTonne);
-  const sales = calculateSales(model.hectares.times(yieldPerHa), pricePerTonne, model.contractTotals);
+  const isExpected = yieldPerHa === model.yieldExpected && pricePerTonne === model.planPrice;
+  const sales = isExpected
+    ? model.expectedSales
+    : calculateSales(model.hectares.times(yieldPerHa), pricePerTonne, model.contractTotals);
 
-  const costPerHa = calculateCostPerHa(model, yieldPerHa);
+  const costPerHa = isExpected ? model.budgetCost.costPerHa : calculateCostPerHa(model, yieldPerHa);
   const totalCost = roundToCent(costPerHa.times(model.hectares));
   const revenue = sales.revenue && roundToCent(sales.revenue);
   const profit = revenue && model.isBudgetComplete ? revenue.minus(totalCost) : null;

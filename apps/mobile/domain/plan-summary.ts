@@ -17,22 +17,38 @@ export interface PlanRecords {
 
 export interface PlanSummary extends PlanRecords {
   model: PlanModel;
-  /** At expected yield. */
-  projection: Projection;
+  /** `expected` with its ratios and break-evens. It is calculated on first use, so totals read `expected` instead. */
+  readonly projection: Projection;
   pessimistic: Outcome;
+  expected: Outcome;
   optimistic: Outcome;
   categoryCosts: CategoryCost[];
 }
 
+/** Equals `projection.isComplete`. */
+export function isPlanComplete({ expected }: PlanSummary): boolean {
+  return expected.profit !== null;
+}
+
 export function summarisePlan(records: PlanRecords): PlanSummary {
+  // Not spread: Babel compiles a spread to Object.assign, which would run the getter.
+  const { plan, farm, budget, costLines, contracts } = records;
   const model = buildPlanModel(records);
-  const projection = projectModel(model);
+  const expected = calculateOutcome(model);
+  let projection: Projection | undefined;
   return {
-    ...records,
+    plan,
+    farm,
+    budget,
+    costLines,
+    contracts,
     model,
-    projection,
-    pessimistic: calculateOutcome(model, { yieldPerHa: records.plan.yieldPessimistic }),
-    optimistic: calculateOutcome(model, { yieldPerHa: records.plan.yieldOptimistic }),
-    categoryCosts: listCategoryCosts(model, projection.totalCost),
+    get projection() {
+      return (projection ??= projectModel(model));
+    },
+    pessimistic: calculateOutcome(model, { yieldPerHa: plan.yieldPessimistic }),
+    expected,
+    optimistic: calculateOutcome(model, { yieldPerHa: plan.yieldOptimistic }),
+    categoryCosts: listCategoryCosts(model, expected.totalCost),
   };
 }

@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import { calculatePercent, divideOrNull, sumBy } from './decimal';
 import type { Outcome } from './outcome';
-import type { PlanSummary } from './plan-summary';
+import { isPlanComplete, type PlanSummary } from './plan-summary';
 
 export interface ScenarioTotals {
   /** Of the complete plans. `null` when there are none, or when `unpricedTonnes` is above 0. */
@@ -33,7 +33,7 @@ export function calculateScenarioTotals(
   getOutcome: (summary: PlanSummary) => Outcome,
 ): ScenarioTotals {
   const outcomes = summaries.map(getOutcome);
-  const countedOutcomes = outcomes.filter((_, index) => summaries[index]?.projection.isComplete);
+  const countedOutcomes = summaries.filter(isPlanComplete).map(getOutcome);
   const unpricedOutcomes = countedOutcomes.filter((outcome) => outcome.profit === null);
   const hasProfit = countedOutcomes.length > 0 && unpricedOutcomes.length === 0;
   const profit = hasProfit ? sumBy(countedOutcomes, (outcome) => outcome.profit) : null;
@@ -50,18 +50,18 @@ export function calculateScenarioTotals(
 
 /** Adds any set of plans at expected yield. */
 export function calculatePlanTotals(summaries: readonly PlanSummary[]): PlanTotals {
-  const expectedTotals = calculateScenarioTotals(summaries, ({ projection }) => projection);
-  const incompleteSummaries = summaries.filter(({ projection }) => !projection.isComplete);
-  const hectares = sumBy(summaries, ({ plan }) => plan.hectares);
-  const completeHectares = hectares.minus(sumBy(incompleteSummaries, ({ plan }) => plan.hectares));
-  const productionTonnes = sumBy(summaries, ({ projection }) => projection.productionTonnes);
-  const marketedTonnes = sumBy(summaries, ({ projection }) => projection.marketedTonnes);
+  const expectedTotals = calculateScenarioTotals(summaries, ({ expected }) => expected);
+  const incompleteSummaries = summaries.filter((summary) => !isPlanComplete(summary));
+  const hectares = sumBy(summaries, ({ model }) => model.hectares);
+  const completeHectares = hectares.minus(sumBy(incompleteSummaries, ({ model }) => model.hectares));
+  const productionTonnes = sumBy(summaries, ({ expected }) => expected.productionTonnes);
+  const marketedTonnes = sumBy(summaries, ({ model }) => model.contractTotals.marketedTonnes);
   return {
     ...expectedTotals,
     planCount: summaries.length,
     incompletePlanCount: incompleteSummaries.length,
     hectares,
-    totalCost: sumBy(summaries, ({ projection }) => projection.totalCost),
+    totalCost: sumBy(summaries, ({ expected }) => expected.totalCost),
     productionTonnes,
     marketedTonnes,
     percentMarketed: calculatePercent(marketedTonnes, productionTonnes),

@@ -3,7 +3,7 @@ import type { Contract, OverheadCost } from '@/api/records';
 import { calculateCostBreakdown, type CostBreakdownItem } from './cost-breakdown';
 import { calculateCropPositions, type CropPosition } from './crop-position';
 import { calculatePercent, sumBy } from './decimal';
-import type { PlanSummary } from './plan-summary';
+import { isPlanComplete, type PlanSummary } from './plan-summary';
 import { calculatePlanTotals, calculateScenarioTotals, type PlanTotals, type ScenarioTotals } from './plan-totals';
 
 /** One season over all farms. Its `marketedTonnes` add every contract, linked or not. */
@@ -36,12 +36,12 @@ export function calculatePortfolio(
     percentMarketed: calculatePercent(marketedTonnes, totals.productionTonnes),
     pessimistic: calculateScenarioTotals(summaries, ({ pessimistic }) => pessimistic),
     optimistic: calculateScenarioTotals(summaries, ({ optimistic }) => optimistic),
-    incompleteSummaries: summaries.filter(({ projection }) => !projection.isComplete),
+    incompleteSummaries: summaries.filter((summary) => !isPlanComplete(summary)),
     cropPositions,
     unlinkedTonnes: sumBy(cropPositions, (position) => position.unlinkedTonnes),
     isOverMarketed:
       cropPositions.some((position) => position.isOverMarketed) ||
-      summaries.some(({ projection }) => projection.isOverMarketed),
+      summaries.some(({ expected }) => expected.hasShortfall),
     costBreakdown: calculateCostBreakdown(summaries),
     hasOverheads: overheads.length > 0,
     overheadTotal,

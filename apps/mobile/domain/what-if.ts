@@ -34,10 +34,10 @@ export function stepChangePercent(changePercent: number, direction: 1 | -1): num
 }
 
 function calculateChangedOutcome(
-  { model, projection }: PlanSummary,
+  { model, expected }: PlanSummary,
   { yieldPercent, pricePercent, costPercent }: WhatIfChanges,
 ): Outcome {
-  if (yieldPercent === 0 && pricePercent === 0 && costPercent === 0) return projection;
+  if (yieldPercent === 0 && pricePercent === 0 && costPercent === 0) return expected;
 
   const budgetCost = {
     ...model.budgetCost,
@@ -61,7 +61,7 @@ export function createWhatIfCalculator(portfolio: Portfolio): (changes: WhatIfCh
     .filter((position) => position.summaries.length > 0)
     .map((position) => ({
       position,
-      plannedProfit: calculateScenarioTotals(position.summaries, ({ projection }) => projection).profit,
+      plannedProfit: calculateScenarioTotals(position.summaries, ({ expected }) => expected).profit,
     }));
 
   return function calculateWhatIf(changes) {
