@@ -1,4 +1,5 @@
 import type { RecordChange, RecordReference, RecordType, SyncedRecord } from '@/api/records';
+import { deriveCostLineIndex } from './cost-line-index';
 import { getRecordKey, type DataState, type OutboxEntry } from './data-state';
 
 /**
@@ -7,9 +8,16 @@ import { getRecordKey, type DataState, type OutboxEntry } from './data-state';
  */
 export class DataDraft {
   state: DataState;
+  private readonly changedCostLineIds = new Set<string>();
 
   constructor(private readonly baseState: DataState) {
     this.state = baseState;
+  }
+
+  /** Ends the draft, and returns its state. */
+  finishDraft(): DataState {
+    deriveCostLineIndex(this.baseState.records.costLine, this.state.records.costLine, this.changedCostLineIds);
+    return this.state;
   }
 
   setField<Key extends keyof DataState>(key: Key, value: DataState[Key]): void {
@@ -21,11 +29,11 @@ export class DataDraft {
   }
 
   setRecord(recordType: RecordType, record: SyncedRecord): void {
-    this.getMutableTable(recordType)[record.id] = record;
+    this.getMutableTable(recordType, record.id)[record.id] = record;
   }
 
   removeRecord({ recordType, id }: RecordReference): void {
-    delete this.getMutableTable(recordType)[id];
+    delete this.getMutableTable(recordType, id)[id];
   }
 
   getOutboxEntry({ recordType, id }: RecordReference): OutboxEntry | undefined {
@@ -53,7 +61,8 @@ export class DataDraft {
     return this.state[key];
   }
 
-  private getMutableTable(recordType: RecordType): Record<string, SyncedRecord> {
+  private getMutableTable(recordType: RecordType, changedId: string): Record<string, SyncedRecord> {
+    if (recordType === 'costLine') this.changedCostLineIds.add(changedId);
     const tables: Record<RecordType, Record<string, SyncedRecord>> = this.getMutableMap('records');
     if (tables[recordType] === this.baseState.records[recordType]) tables[recordType] = { ...tables[recordType] };
     return tables[recordType];

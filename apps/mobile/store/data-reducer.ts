@@ -54,5 +54,5 @@ export function dataReducer(state: DataState = initialDataState, action: Action)
     draft.setField('clockOffsetMs', calculateClockOffset(state.clockOffsetMs, action.payload));
   }
 
-  return draft.state;
+  return draft.finishDraft();
 }

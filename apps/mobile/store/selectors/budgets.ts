@@ -1,14 +1,14 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Budget, CostLine, CropPlan, FarmInputPrice } from '@/api/records';
-import { compareText, groupBy } from '@/domain/collections';
+import { compareText } from '@/domain/collections';
 import { applyInputPrice, COST_CATEGORIES } from '@/domain/cost-line';
+import { getCostLineIndex } from '../cost-line-index';
 import type { RecordTables } from '../data-state';
 import { selectPlanById } from './plans';
 import {
   createListSelector,
   createTableSelector,
   findLiveRecord,
-  listLiveRecords,
   type OptionalId,
   type RecordsState,
 } from './record-tables';
@@ -18,10 +18,10 @@ const resolveLinkedLine = weakMapMemoize((line: CostLine, inputPrice: FarmInputP
 );
 
 /** Only an entry of the plan's own season prices a line. Any other link is dropped, and the line's own values apply. */
-function resolveCostLine(line: CostLine, plan: CropPlan, inputPrices: RecordTables['farmInputPrice']): CostLine {
+function resolveCostLine(line: CostLine, seasonId: string, inputPrices: RecordTables['farmInputPrice']): CostLine {
   if (!line.inputPriceId) return line;
   const inputPrice = inputPrices[line.inputPriceId];
-  return resolveLinkedLine(line, inputPrice?.seasonId === plan.seasonId ? inputPrice : undefined);
+  return resolveLinkedLine(line, inputPrice?.seasonId === seasonId ? inputPrice : undefined);
 }
 
 function compareCostLines(left: CostLine, right: CostLine): number {
@@ -34,18 +34,22 @@ function compareCostLines(left: CostLine, right: CostLine): number {
   );
 }
 
-const selectStoredLinesByBudgetId = createSelector([createTableSelector('costLine')], (costLines) =>
-  groupBy(listLiveRecords(costLines), ({ budgetId }) => budgetId),
+const resolveCostLines = weakMapMemoize(
+  (storedLines: readonly CostLine[], inputPrices: RecordTables['farmInputPrice'], seasonId: string) =>
+    storedLines.map((line) => resolveCostLine(line, seasonId, inputPrices)).sort(compareCostLines),
 );
+
+function selectStoredLinesByBudgetId(state: RecordsState) {
+  return getCostLineIndex(state.data.records.costLine);
+}
 
 /** Returns a function that lists a plan's cost lines, so that only the plans asked for are priced and sorted. */
 export const selectCostLineLookup = createSelector(
   [selectStoredLinesByBudgetId, createTableSelector('farmInputPrice')],
   (linesByBudgetId, inputPrices) =>
     (plan: CropPlan | undefined, budget: Budget | undefined): CostLine[] => {
-      if (!plan || !budget) return [];
-      const storedLines = linesByBudgetId.get(budget.id) ?? [];
-      return storedLines.map((line) => resolveCostLine(line, plan, inputPrices)).sort(compareCostLines);
+      const storedLines = budget && linesByBudgetId.get(budget.id);
+      return plan && storedLines ? resolveCostLines(storedLines, inputPrices, plan.seasonId) : [];
     },
 );
 
@@ -64,5 +68,5 @@ export function selectCostLineById(state: RecordsState, costLineId: OptionalId):
   const { records } = state.data;
   const line = findLiveRecord(records.costLine, costLineId);
   const plan = selectPlanById(state, findLiveRecord(records.budget, line?.budgetId)?.id);
-  return line && plan && resolveCostLine(line, plan, records.farmInputPrice);
+  return line && plan && resolveCostLine(line, plan.seasonId, records.farmInputPrice);
 }
