@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useAppTheme } from '@/theme/theme';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/theme/tokens';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -27,6 +28,14 @@ interface ButtonProps {
 export function Button({ label, onPress, variant = 'primary', icon: Icon, isLoading, disabled }: ButtonProps) {
   const { colors } = useAppTheme();
   const { background, border, content } = VARIANT_COLORS[variant];
+  const lineHeight = typography.bodyStrong.lineHeight * useWindowDimensions().fontScale;
+  // A wrapped label fills the button and would push the icon to its edge, so the icon gives up its space.
+  const [wrappedLabel, setWrappedLabel] = useState<string>();
+
+  function detectWrapping({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (Math.round(layout.height / lineHeight) > 1) setWrappedLabel(label);
+  }
+
   return (
     <Touchable
       onPress={onPress}
@@ -40,8 +49,8 @@ export function Button({ label, onPress, variant = 'primary', icon: Icon, isLoad
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {Icon && !isLoading && <Icon size={19} color={colors[content]} style={styles.icon} />}
-      <Text variant="bodyStrong" color={content} align="center" style={styles.label}>
+      {Icon && !isLoading && wrappedLabel !== label && <Icon size={19} color={colors[content]} />}
+      <Text variant="bodyStrong" color={content} align="center" style={styles.label} onLayout={Icon && detectWrapping}>
         {label}
       </Text>
     </Touchable>
@@ -62,6 +71,5 @@ const styles = StyleSheet.create({
   },
   textButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
   disabled: { opacity: 0.45 },
-  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
-import { MIN_TOUCH_SIZE, spacing, typography, type TextVariant } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
 import { Amount } from './amount';
-import { estimateTextWidth } from './estimate-text-width';
+import { getMinTitleWidth } from './get-min-title-width';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -27,14 +27,6 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   /** Removes the padding, for a row inside a padded Card. */
   isFlush?: boolean;
   onPress?: () => void;
-}
-
-const MIN_TITLE_WIDTH = 88;
-
-/** Fits the longest word of `title`, so that the value wraps before a word is split. */
-function getMinTitleWidth(title: string): number {
-  const wordWidths = title.split(' ').map((word) => estimateTextWidth(word, typography.bodyStrong.fontSize));
-  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
 }
 
 export function ListRow({
@@ -61,7 +53,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.columns}>
-        <View style={[styles.titles, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
+        <View style={[styles.titles, { flexBasis: getMinTitleWidth(title, 'bodyStrong') * fontScale }]}>
           <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
             {title}
           </Text>

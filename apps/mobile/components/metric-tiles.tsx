@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tones, type Tone } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
-import { radius, spacing } from '@/theme/tokens';
+import { radius, spacing, typography } from '@/theme/tokens';
 import { Amount } from './amount';
 import { estimateTextWidth } from './estimate-text-width';
 import { Text } from './text';
@@ -13,27 +13,52 @@ export interface Metric {
   testID?: string;
 }
 
-const TILE_PADDING = 10;
-const MIN_VALUE_FONT_SIZE = 11;
+const TILE_GAP = 6;
+const MIN_FONT_SIZE = 11;
+/** The padding of the page and a card, and the card's border, on both sides. */
+const ROW_INSET = 2 * (spacing.screenPadding + spacing.lg + 1);
+const TILE_SIZES = [
+  { variant: 'bodyStrong', padding: 10 },
+  { variant: 'label', padding: spacing.sm },
+] as const;
 
-/** A row of tinted figures. Tiles wrap to a new row before a value would scale below a readable size. */
+function estimateTileWidths(metrics: Metric[], valueFontSize: number, padding: number, fontScale: number): number[] {
+  return metrics.map(({ label, value }) => {
+    const wordWidths = label.split(' ').map((word) => estimateTextWidth(word, MIN_FONT_SIZE * fontScale));
+    return Math.max(estimateTextWidth(value, valueFontSize * fontScale), ...wordWidths) + 2 * padding;
+  });
+}
+
+/** Selects the largest size at which all tiles fit one row. If none does, each value scales down and then wraps. */
+function getTileLayout(metrics: Metric[], windowWidth: number, fontScale: number) {
+  const availableWidth = windowWidth - ROW_INSET - TILE_GAP * (metrics.length - 1);
+  for (const size of TILE_SIZES) {
+    const widths = estimateTileWidths(metrics, typography[size.variant].fontSize, size.padding, fontScale);
+    const maxWidth = Math.max(...widths);
+    if (maxWidth * widths.length <= availableWidth) return { ...size, widths: widths.fill(maxWidth) };
+    if (widths.reduce((total, width) => total + width, 0) <= availableWidth) return { ...size, widths };
+  }
+  const [size] = TILE_SIZES;
+  return { ...size, widths: estimateTileWidths(metrics, MIN_FONT_SIZE, size.padding, fontScale) };
+}
+
+/** A row of tinted figures. */
 export function MetricTiles({ metrics }: { metrics: Metric[] }) {
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const { variant, padding, widths } = getTileLayout(metrics, width, fontScale);
   return (
     <View style={styles.row}>
-      {metrics.map(({ label, value, tone, testID }) => {
+      {metrics.map(({ label, value, tone, testID }, index) => {
         const { container, content } = tones[tone];
-        const unbreakableTexts = [value, ...label.split(' ')];
-        const textWidths = unbreakableTexts.map((text) => estimateTextWidth(text, MIN_VALUE_FONT_SIZE * fontScale));
         // Not minWidth: Yoga would then stretch each wrapped tile to the height of all rows.
-        const flexBasis = Math.max(...textWidths) + 2 * TILE_PADDING;
+        const sizeStyle = { flexBasis: widths[index], paddingHorizontal: padding };
         return (
-          <View key={label} style={[styles.tile, { flexBasis, backgroundColor: colors[container] }]}>
+          <View key={label} style={[styles.tile, sizeStyle, { backgroundColor: colors[container] }]}>
             <Text variant="caption" color={content}>
               {label}
             </Text>
-            <Amount color={content} testID={testID}>
+            <Amount variant={variant} color={content} testID={testID}>
               {value}
             </Amount>
           </View>
@@ -44,12 +69,11 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   tile: {
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'space-between',
-    paddingHorizontal: TILE_PADDING,
     paddingVertical: spacing.sm,
     borderRadius: radius.tile,
   },

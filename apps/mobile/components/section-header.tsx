@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '@/theme/tokens';
+import { getMinTitleWidth } from './get-min-title-width';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -12,9 +13,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, caption, action, trailing }: SectionHeaderProps) {
+  const flexBasis = getMinTitleWidth(title, 'title') * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text role="heading" variant="title" style={[styles.title, { flexBasis }]}>
         {title}
       </Text>
       {caption !== undefined && (

@@ -7,7 +7,7 @@ import { Touchable } from './touchable';
 
 const VARIANT_COLORS = {
   primary: { track: 'surface', thumb: 'primary', selectedText: 'onPrimary' },
-  subtle: { track: 'surfaceVariant', thumb: 'surface', selectedText: 'primary' },
+  subtle: { track: 'surfaceVariant', thumb: 'surfaceRaised', selectedText: 'primary' },
 } as const;
 
 interface SegmentedControlProps<Value extends string> {

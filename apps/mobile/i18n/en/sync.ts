@@ -2,7 +2,7 @@ export const sync = {
   title: 'Sync status',
   syncNow: 'Sync now',
   lastSynced: 'Last synced',
-  unsyncedChanges: 'Changes waiting',
+  unsyncedChanges: 'Still to send',
   offlineChangesSynced: 'Your offline changes have synced',
   indicator: {
     synced: 'synced',
