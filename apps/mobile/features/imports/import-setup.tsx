@@ -1,5 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
@@ -10,6 +10,7 @@ import { showToast } from '@/components/overlays/toast';
 import { PageScrollView } from '@/components/page/page-content';
 import { PageFooter } from '@/components/page/page-footer';
 import { SectionHeader } from '@/components/section-header';
+import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { IMPORT_COLUMNS, type ImportKind, type ValueColumn } from '@/domain/import/columns';
 import { useFormatter, useLanguage } from '@/i18n/use-formatter';
 import { useServices } from '@/services/services';
@@ -27,11 +28,12 @@ export function ImportSetup({ kind, createsTarget, onPickFile }: ImportSetupProp
   const language = useLanguage();
   const formatter = useFormatter();
   const { documents } = useServices();
+  const runExclusively = useExclusiveTask();
   const { required, optional, targetType } = IMPORT_COLUMNS[kind];
 
-  function shareTemplate(): void {
+  function shareTemplate(): Promise<void> {
     const baseName = t('imports.setup.templateName', { kind: t(`imports.kinds.${kind}.name`) });
-    documents
+    return documents
       .shareFile({ baseName, extension: 'csv', content: buildTemplate(kind, language, t) })
       .catch(() => showToast({ message: t('imports.setup.shareFailed'), isError: true }));
   }
@@ -60,11 +62,11 @@ export function ImportSetup({ kind, createsTarget, onPickFile }: ImportSetupProp
         </RowCard>
         <RowCard>
           <ListRow
-            leading={<IconTile icon={Share2} />}
+            leading={<IconTile icon={Share} />}
             title={t('imports.setup.shareTemplate')}
             subtitle={t('imports.setup.templateDescription')}
             hasChevron
-            onPress={shareTemplate}
+            onPress={() => runExclusively(shareTemplate)}
           />
         </RowCard>
         <Notice tone="neutral" message={t('imports.setup.saveAs', formatFileLimits(formatter))} />

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { waitForFrame } from '@/components/wait-for-frame';
 import type { ImportKind } from '@/domain/import/columns';
 import { MAX_FILE_BYTES, readTable, type FileError, type Table } from '@/domain/import/read-table';
@@ -14,12 +15,10 @@ interface ImportFile {
 export function useImportFile(kind: ImportKind) {
   const { documents } = useServices();
   const [file, setFile] = useState<ImportFile>();
-  const isPickingRef = useRef(false);
+  // The native picker rejects a second request while it is open.
+  const runExclusively = useExclusiveTask();
 
   async function pickFile(): Promise<void> {
-    // The native picker rejects a second request while it is open.
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
     try {
       const pickedFile = await documents.pickFile();
       if (!pickedFile) return;
@@ -32,10 +31,8 @@ export function useImportFile(kind: ImportKind) {
       setFile((currentFile) => currentFile && { name, ...result });
     } catch {
       setFile({ error: { code: 'unreadable' } });
-    } finally {
-      isPickingRef.current = false;
     }
   }
 
-  return { file, pickFile, clearFile: () => setFile(undefined) };
+  return { file, pickFile: () => runExclusively(pickFile), clearFile: () => setFile(undefined) };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { RecordEdit } from '@/api/records';
+import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { waitForFrame } from '@/components/wait-for-frame';
 import { buildPreview, type ParsedTable } from '@/domain/import/parse-table';
 import { useRecordActions } from '@/features/records/use-record-actions';
@@ -22,7 +23,7 @@ export function useImportPreview<Values>(
 ) {
   const { saveRecords } = useRecordActions();
   const [submission, setSubmission] = useState<Submission<Values>>();
-  const isSavingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
   const savedRecords = useScreenSelector(
     (state) => submission?.savedRecords ?? definition.selectSavedRecords(state, target.id),
   );
@@ -36,20 +37,19 @@ export function useImportPreview<Values>(
     return target.creationEdit ? [target.creationEdit, ...edits] : edits;
   }
 
-  async function saveAddedRows(savedMessage: string, onSaved: () => void): Promise<void> {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    setSubmission({ status: 'saving', savedRecords });
-    await waitForFrame();
-    const edits = submission?.edits ?? buildEdits();
-    await saveRecords(edits, savedMessage).then(
-      () => {
-        onSaved();
-        setSubmission(undefined);
-      },
-      () => setSubmission({ status: 'failed', savedRecords, edits }),
-    );
-    isSavingRef.current = false;
+  function saveAddedRows(savedMessage: string, onSaved: () => void): Promise<void> {
+    return runExclusively(async () => {
+      setSubmission({ status: 'saving', savedRecords });
+      await waitForFrame();
+      const edits = submission?.edits ?? buildEdits();
+      await saveRecords(edits, savedMessage).then(
+        () => {
+          onSaved();
+          setSubmission(undefined);
+        },
+        () => setSubmission({ status: 'failed', savedRecords, edits }),
+      );
+    });
   }
 
   return { preview, saveStatus: submission?.status, saveAddedRows };

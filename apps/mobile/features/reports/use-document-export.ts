@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { waitForFrame } from '@/components/wait-for-frame';
 import { getToday } from '@/domain/calendar-date';
-import { useRequest } from '@/features/auth/use-request';
 import { useFormatter, useLanguage } from '@/i18n/use-formatter';
 import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/hooks';
@@ -30,9 +30,9 @@ export function useDocumentExport(
   const language = useLanguage();
   const store = useAppStore();
   const { documents } = useServices();
-  const { runRequest, isPending } = useRequest();
+  const runExclusively = useExclusiveTask();
+  const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
   const [progressPercent, setProgressPercent] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
 
   /** Waits for the render, because a builder blocks the JavaScript thread. */
   async function showProgress(percent: number): Promise<void> {
@@ -43,7 +43,7 @@ export function useDocumentExport(
   async function exportDocument(): Promise<void> {
     const context = { t, formatter, language, today: getToday() };
     const baseName = [t('common.appName'), ...source.nameParts, context.today].filter(Boolean).join(' ');
-    setHasFailed(false);
+    setStatus('pending');
     await showProgress(0);
     try {
       if ('buildHtml' in source) {
@@ -52,8 +52,9 @@ export function useDocumentExport(
         const content = await writeWorkbook(source.buildSheets(store.getState(), context));
         await documents.shareFile({ baseName, extension: 'xlsx', content });
       }
+      setStatus('idle');
     } catch {
-      setHasFailed(true);
+      setStatus('failed');
       onFailure(t('reports.failed'));
     }
   }
@@ -61,9 +62,9 @@ export function useDocumentExport(
   // At 100% the platform still has to render the PDF, and it reports no progress.
   const isPercentShown = progressPercent > 0 && progressPercent < 100;
   return {
-    startExport: () => void runRequest(exportDocument),
-    isPending,
-    hasFailed,
+    startExport: () => void runExclusively(exportDocument),
+    isPending: status === 'pending',
+    hasFailed: status === 'failed',
     progressText: isPercentShown
       ? t('reports.preparingPercent', { percent: formatter.formatPercent(progressPercent) })
       : t('reports.preparing'),
