@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { createContext, forwardRef, use, useMemo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import {
@@ -16,6 +18,8 @@ import { CheckboxRow, toggleValue } from '../checkbox-row';
 import type { Option } from '../chip';
 import { ListRow } from '../list-row';
 import { useBackButton } from '../overlays/use-back-button';
+import { Text } from '../text';
+import { InputAction } from './input-action';
 
 /** A menu row above the options that runs a command, such as "New farm". */
 export interface DropdownAction {
@@ -29,6 +33,8 @@ interface AnchorProps {
   anchorLabel: string;
   anchor: ReactNode;
 }
+
+type LabelProps = AnchorProps & { menuTitle?: string };
 
 const MIN_MENU_WIDTH = 240;
 
@@ -49,7 +55,7 @@ const Anchor = forwardRef<View, PressableProps>(function Anchor({ onPress, onLay
         const { layout } = event.nativeEvent;
         onLayout?.({ ...event, nativeEvent: { layout: { ...layout, width: Math.max(layout.width, MIN_MENU_WIDTH) } } });
       }}
-      style={({ pressed }) => [styles.anchor, pressed && styles.pressed]}
+      style={({ pressed }) => pressed && styles.pressed}
     >
       {anchor}
     </Pressable>
@@ -67,10 +73,22 @@ function DropdownProviders({ children, ...anchorProps }: AnchorProps & { childre
   );
 }
 
-/** Paper's Menu closes on Android's back button but passes the event on, which would also close the screen. */
-function MenuBackHandler() {
+/**
+ * The menu covers its anchor, so the header names it. The library cannot translate the "Close menu" label of Paper's
+ * backdrop, so the header also holds a translated close button.
+ */
+function MenuHeader({ label, toggleMenu }: { label?: ReactNode; toggleMenu: () => void }) {
+  const { t } = useTranslation();
+  // Paper's Menu closes on Android's back button but passes the event on, which would also close the screen.
   useBackButton();
-  return <></>;
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="label" color="onSurfaceVariant" style={styles.title}>
+        {label ?? t('common.choose')}
+      </Text>
+      <InputAction icon={X} label={t('common.close')} onPress={toggleMenu} />
+    </View>
+  );
 }
 
 function MenuItem({ option, value, onSelect, toggleMenu }: DropdownItemProps) {
@@ -117,8 +135,9 @@ export function Dropdown<Value extends string>({
   value,
   onChange,
   actions = [],
+  menuTitle,
   ...anchorProps
-}: DropdownProps<Value> & AnchorProps) {
+}: DropdownProps<Value> & LabelProps) {
   const items = [
     ...actions.map((action) => ({ ...action, value: `action:${action.label}` })),
     ...options.map((option) => ({ ...option, onPress: () => onChange(option.value) })),
@@ -127,6 +146,7 @@ export function Dropdown<Value extends string>({
     <DropdownProviders {...anchorProps}>
       <PaperDropdown
         {...MENU_PROPS}
+        label={menuTitle}
         options={items}
         value={value ?? undefined}
         onSelect={(selectedValue) => items.find((item) => item.value === selectedValue)?.onPress()}
@@ -146,12 +166,14 @@ export function MultiSelectDropdown({
   options,
   values,
   onChange,
+  menuTitle,
   ...anchorProps
-}: MultiSelectDropdownProps & AnchorProps) {
+}: MultiSelectDropdownProps & LabelProps) {
   return (
     <DropdownProviders {...anchorProps}>
       <PaperMultiSelectDropdown
         {...MENU_PROPS}
+        label={menuTitle}
         options={options}
         value={values}
         onSelect={onChange}
@@ -162,15 +184,15 @@ export function MultiSelectDropdown({
 }
 
 const styles = StyleSheet.create({
-  // Paper's Menu focuses its anchor on mount, which would draw a focus ring around an untouched control.
-  anchor: { outlineStyle: 'solid', outlineWidth: 0 },
   pressed: { opacity: 0.7 },
-  menu: { paddingVertical: spacing.sm, borderRadius: radius.input },
+  menu: { paddingTop: spacing.xs, paddingBottom: spacing.sm, borderRadius: radius.input },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
+  title: { flex: 1 },
 });
 
 const MENU_PROPS = {
   Touchable: Anchor,
-  CustomMenuHeader: MenuBackHandler,
+  CustomMenuHeader: MenuHeader,
   menuContentStyle: styles.menu,
   // In edge-to-edge mode the anchor's measured position already includes the status bar.
   statusBarHeight: 0,

@@ -32,7 +32,12 @@ export function SelectChip<Value extends string>({
 }: SelectChipProps & DropdownProps<Value>) {
   const text = props.options.find((option) => option.value === props.value)?.label ?? label;
   return (
-    <Dropdown {...props} anchorLabel={`${label}: ${text}`} anchor={<ChipAnchor label={text} maxWidth={maxWidth} />} />
+    <Dropdown
+      {...props}
+      menuTitle={label}
+      anchorLabel={`${label}: ${text}`}
+      anchor={<ChipAnchor label={text} maxWidth={maxWidth} />}
+    />
   );
 }
 
@@ -46,6 +51,7 @@ export function MultiSelectChip({ label, maxWidth, ...props }: SelectChipProps &
   return (
     <MultiSelectDropdown
       {...props}
+      menuTitle={label}
       anchorLabel={`${label}: ${selectedLabels.join(', ') || t('common.all')}`}
       anchor={<ChipAnchor label={text} isSelected={selectedLabels.length > 0} maxWidth={maxWidth} />}
     />

@@ -58,9 +58,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    // InputFrame draws the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

@@ -1,3 +1,4 @@
+import './preview.css';
 import type { Services } from '@/services/services';
 import { BrowserDatePicker } from './date-picker';
 import { browserDocuments } from './documents';

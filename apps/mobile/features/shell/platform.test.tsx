@@ -86,6 +86,16 @@ it('opens a dropdown only after the keyboard has closed', async () => {
   expect(screen.getByRole('radio', { name: 'Soybeans' })).toBeOnTheScreen();
 });
 
+it('closes a dropdown through a translated button', async () => {
+  await renderApp({ ...PLAN_EDITOR, language: 'af' });
+  await openDropdown('Gewas');
+  expect(screen.getByRole('radio', { name: 'Sojabone' })).toBeOnTheScreen();
+
+  await pressButton('Maak toe');
+
+  expect(screen.queryByRole('radio', { name: 'Sojabone' })).toBeNull();
+});
+
 it("widens a form's columns with the system text size, so that they stack", async () => {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
 
