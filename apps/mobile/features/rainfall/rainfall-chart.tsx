@@ -27,6 +27,7 @@ export function RainfallChart({ seasonLabel, comparison }: { seasonLabel: string
   const { width, fontScale } = useWindowDimensions();
   const { formatDecimal, formatLongMonth, formatMillimetres, formatMonthName } = useFormatter();
   const { months, previousTotalMm, previousSeason } = comparison;
+  const hasRainfall = months.some(({ mm }) => mm > 0);
   const hasPreviousRainfall = previousTotalMm > 0;
   const previousLabel = previousSeason?.label ?? t('rainfall.chart.yearBefore');
   const maxMm = Math.max(...months.flatMap(({ mm, previousMm }) => [mm, previousMm]));
@@ -62,7 +63,7 @@ export function RainfallChart({ seasonLabel, comparison }: { seasonLabel: string
           {months.map(({ month, mm, previousMm }) => (
             <View key={month} style={[styles.column, { width: MIN_COLUMN_WIDTH * fontScale }]}>
               <View style={styles.bars}>
-                <View style={styles.currentSeries}>
+                <View style={hasRainfall && styles.currentSeries}>
                   {mm > 0 && (
                     <Text variant="captionStrong" align="center" style={styles.valueLabel}>
                       {formatDecimal(mm, mm >= ROUNDED_LABEL_MIN_MM ? 0 : undefined)}

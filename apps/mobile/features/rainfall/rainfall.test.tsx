@@ -71,7 +71,7 @@ describe('history', () => {
   it('reaches a reading that is in no season', async () => {
     await renderHistory(buildBaseCase({ rainfall: buildObservations(['2026-08-20', 18]) }));
 
-    await pressButton('Show 1 reading outside this season');
+    await pressButton('Show 1 other reading');
 
     expect(screen.getByTestId('rainfall-row')).toHaveTextContent('Thu 20 Aug18 mm');
   });
