@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -19,22 +18,16 @@ import { ImportSetup } from './import-setup';
 import { useImportFile } from './use-import-file';
 import { useImportTarget } from './use-import-target';
 
-const EDITOR_PATHS = { farm: '/farm-editor', season: '/season-editor' } as const;
-
 export function ImportFlow<Values>({ definition }: { definition: ImportDefinition<Values> }) {
   const { t } = useTranslation();
   const { kind } = definition.importer;
   const { targetType } = IMPORT_COLUMNS[kind];
-  const { target, targets, selectTarget } = useImportTarget(targetType);
+  const { target, targets, selectTarget, openTargetEditor } = useImportTarget(targetType);
   const { file, pickFile, clearFile } = useImportFile(kind);
   const disableGuard = useDiscardGuard(false, file && clearFile);
   const fileActions = { onPickFile: pickFile, onClearFile: clearFile };
   const targetLabel = t(`imports.targets.${targetType}.label`);
-  const createAction = {
-    label: t(`imports.targets.${targetType}.create`),
-    icon: Plus,
-    onPress: () => router.navigate(EDITOR_PATHS[targetType]),
-  };
+  const createAction = { label: t(`imports.targets.${targetType}.create`), icon: Plus, onPress: openTargetEditor };
 
   function closeFlow(): void {
     disableGuard();
@@ -86,5 +79,5 @@ export function ImportFlow<Values>({ definition }: { definition: ImportDefinitio
 }
 
 const styles = StyleSheet.create({
-  target: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  target: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.xs },
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Buffer } from 'node:buffer';
-import { FARM_ID, type RecordLists } from '@/test/factories';
+import { buildFarm, buildId, FARM_ID, type RecordLists } from '@/test/factories';
+import { createDeferred } from '@/test/fakes/deferred';
 import { buildPickedFile } from '@/test/fakes/fake-documents';
 import { renderApp } from '@/test/render-app';
 import { buildSampleRecords, SECOND_FARM_ID } from '@/test/sample-records';
-import { pressButton, pressByRole, selectOption } from '@/test/user-actions';
+import { fillInput, pressButton, pressByRole, selectOption } from '@/test/user-actions';
 
 const { farm } = buildSampleRecords();
 
@@ -42,6 +43,22 @@ it('imports a file of two farms one farm at a time', async () => {
     { farmId: FARM_ID, name: 'Oos' },
     { farmId: SECOND_FARM_ID, name: 'Wes' },
   ]);
+});
+
+it('adds the rows to a farm that is created during the preview', async () => {
+  await openFile('fields', 'Field,Ha\nOos,10');
+  await pressButton(/^Add to farm/);
+  await pressButton('New farm');
+  await fillInput('Farm name', 'Welgelegen');
+  await pressButton('Save');
+  expect(screen.getByTestId('import-summary')).toHaveTextContent(/ · Welgelegen$/);
+});
+
+it('keeps its farm when another phone adds one that sorts first', async () => {
+  const { api, triggerSync } = await openFile('fields', 'Field,Ha\nOos,10');
+  api.seedRecords({ farm: [buildFarm({ id: buildId(900), name: 'Aandenking' })] });
+  await triggerSync();
+  expect(screen.getByTestId('import-summary')).toHaveTextContent(/ · Rietfontein$/);
 });
 
 it('asks about ambiguous columns, and creates a season for an account without one', async () => {
@@ -93,4 +110,12 @@ it('shares the template of the chosen kind in the chosen language', async () => 
     extension: 'csv',
     content: '\ufeffLand;Hektaar\r\nLand 1;120,5\r\n',
   });
+});
+
+it('ignores a second tap on the template while the share sheet is open', async () => {
+  const { documents } = await renderApp({ path: '/import?kind=fields' });
+  documents.shareFile.mockReturnValue(createDeferred().promise);
+  await pressButton(/^Share a template/);
+  await pressButton(/^Share a template/);
+  expect(documents.shareFile).toHaveBeenCalledTimes(1);
 });

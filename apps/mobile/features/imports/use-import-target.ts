@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordEdit } from '@/api/records';
@@ -18,13 +18,17 @@ export interface ImportTarget {
   creationEdit?: RecordEdit;
 }
 
+const EDITOR_PATHS = { farm: '/farm-editor', season: '/season-editor' } as const;
+
 export function useImportTarget(targetType: TargetType) {
   const { t } = useTranslation();
   const { farmId } = useLocalSearchParams<{ farmId?: string }>();
   const farms = useScreenSelector(selectFarms);
   const seasons = useScreenSelector(selectSeasons);
   const activeSeason = useScreenSelector(selectActiveSeason);
-  const [selectedId, selectTarget] = useState(targetType === 'farm' ? farmId : activeSeason?.id);
+  const [selectedId, setSelectedId] = useState(targetType === 'farm' ? (farmId ?? farms[0]?.id) : activeSeason?.id);
+  /** The ids that existed when the editor was opened. The target that it creates is the one with another id. */
+  const [previousIds, setPreviousIds] = useState<string[]>();
   const newId = useNewRecordId();
 
   function proposeTarget(): ImportTarget {
@@ -38,6 +42,20 @@ export function useImportTarget(targetType: TargetType) {
 
   const savedTargets: ImportTarget[] =
     targetType === 'farm' ? farms : seasons.map(({ id, label }) => ({ id, name: label }));
-  const target = savedTargets.find(({ id }) => id === selectedId) ?? savedTargets[0] ?? proposeTarget();
-  return { target, targets: target.creationEdit ? [target] : savedTargets, selectTarget };
+  const createdTarget = previousIds && savedTargets.find(({ id }) => !previousIds.includes(id));
+  const target =
+    createdTarget ?? savedTargets.find(({ id }) => id === selectedId) ?? savedTargets[0] ?? proposeTarget();
+
+  function selectTarget(id: string): void {
+    setSelectedId(id);
+    setPreviousIds(undefined);
+  }
+
+  function openTargetEditor(): void {
+    setSelectedId(target.id);
+    setPreviousIds(savedTargets.map(({ id }) => id));
+    router.navigate(EDITOR_PATHS[targetType]);
+  }
+
+  return { target, targets: target.creationEdit ? [target] : savedTargets, selectTarget, openTargetEditor };
 }
