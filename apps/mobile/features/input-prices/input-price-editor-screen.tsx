@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
 import type { FarmInputPrice, Season } from '@/api/records';
@@ -36,9 +36,10 @@ function InputPriceForm({ season, inputPrice }: { season: Season; inputPrice?: F
   const formatter = useFormatter();
   const { confirmDelete } = useRecordActions();
   const editor = useInputPriceForm(season.id, inputPrice);
-  const { form, control, closeEditor, saveButtonProps, linkedLineCount } = editor;
-  // Linked lines take the entry's unit, so changing kg to t would turn 250 kg/ha into 250 t/ha.
-  const isUnitFixed = linkedLineCount > 0;
+  const { form, control, closeEditor, saveButtonProps, linkedLineCount, fixedUnit } = editor;
+  // The units differ when another phone links a line, or changes the unit, while the form is open.
+  const hasFixedUnit = useWatch({ control, name: 'pricing.unit' }) === fixedUnit;
+  const fixedUnitText = fixedUnit ? t('inputPrices.editor.fixedUnit', { unit: getUnitName(fixedUnit, t) }) : undefined;
 
   function deleteInputPrice({ id, name, unit, packSize, price }: FarmInputPrice) {
     const priceText = describeUnitPrice({ unit, packSize, unitPrice: price }, t, formatter);
@@ -82,8 +83,9 @@ function InputPriceForm({ season, inputPrice }: { season: Season; inputPrice?: F
               label={t('budget.line.category')}
               options={COST_CATEGORIES.map((value) => ({ value, label: t(`terms.costCategories.${value}`) }))}
             />
-            {!isUnitFixed && <UnitField />}
+            {!hasFixedUnit && <UnitField />}
           </FieldRow>
+          {!hasFixedUnit && <FieldMessage error={fixedUnitText} />}
           <FieldRow minColumnWidth={130}>
             <NumberField
               control={control}
@@ -99,9 +101,7 @@ function InputPriceForm({ season, inputPrice }: { season: Season; inputPrice?: F
           <PackSizeField />
           <MatchingLinesCheckbox editor={editor} />
           <InputPriceEffect season={season} editor={editor} />
-          {isUnitFixed && (
-            <FieldMessage hint={t('inputPrices.editor.fixedUnit', { unit: getUnitName(inputPrice?.unit, t) })} />
-          )}
+          {hasFixedUnit && <FieldMessage hint={fixedUnitText} />}
         </PageForm>
       </Page>
     </FormProvider>

@@ -54,6 +54,23 @@ it('offers no other unit for an entry that cost lines use', async () => {
   expect(screen.queryByRole('button', { name: /^Unit: / })).toBeNull();
 });
 
+it('requires the saved unit again once another phone has linked a line', async () => {
+  const { api, triggerSync } = await renderInputPrices({ costLine: [] });
+  await pressButton(/Diesel/);
+  await selectOption('Unit', 'tonne');
+  await fillInput('Price', '25');
+  api.seedRecords({ costLine: [{ ...DIESEL_LINE, inputPriceId: factories.INPUT_PRICE_ID }] });
+  await triggerSync();
+
+  await pressButton('Save');
+  expect(screen.getByRole('alert', { name: /^The unit \(l\) is fixed/ })).toBeOnTheScreen();
+  await selectOption('Unit', 'litre');
+  await pressButton('Save');
+  await triggerSync();
+
+  expect(api.getRecords('farmInputPrice')).toMatchObject([{ unit: 'l', price: 25 }]);
+});
+
 it('adds an entry and links the lines with its name and unit', async () => {
   await renderInputPrices({ farmInputPrice: [], costLine: [DIESEL_LINE] });
   await pressButton('Add input price');

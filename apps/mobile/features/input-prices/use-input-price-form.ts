@@ -33,6 +33,9 @@ export function useInputPriceForm(seasonId: string, inputPrice: FarmInputPrice |
     () => summaries.flatMap(({ costLines }) => costLines).filter(({ entry }) => entry === 'qtyPrice'),
     [summaries],
   );
+  const linkedLines = quantityLines.filter(({ inputPriceId }) => inputPriceId === id);
+  // Linked lines take the entry's unit, so changing kg to t would turn 250 kg/ha into 250 t/ha.
+  const fixedUnit = linkedLines[0]?.unit;
 
   const schema = z.object({
     name: schemas
@@ -43,7 +46,7 @@ export function useInputPriceForm(seasonId: string, inputPrice: FarmInputPrice |
       ),
     category: schemas.createChoiceSchema().pipe(z.enum(COST_CATEGORIES)),
     price: schemas.createDecimalSchema(limits.FarmInputPrice.price),
-    pricing: createPricingSchema(schemas),
+    pricing: createPricingSchema(schemas).refine(({ unit }) => !fixedUnit || unit === fixedUnit),
     linksMatchingLines: z.boolean(),
   });
 
@@ -81,6 +84,5 @@ export function useInputPriceForm(seasonId: string, inputPrice: FarmInputPrice |
     },
   });
 
-  const linkedLineCount = quantityLines.filter(({ inputPriceId }) => inputPriceId === id).length;
-  return { ...editorForm, schema, buildEdits, listMatchingLines, linkedLineCount };
+  return { ...editorForm, schema, buildEdits, listMatchingLines, linkedLineCount: linkedLines.length, fixedUnit };
 }
