@@ -124,3 +124,31 @@ it('saves nothing into a season that another phone has planned meanwhile', async
   expect(screen.getByText(/^Next summer was changed on another phone/)).toBeOnTheScreen();
   expect(api.getRecords('cropPlan')).toHaveLength(2);
 });
+
+it('copies a budget as another phone has changed it since the first step', async () => {
+  const { api, triggerSync } = await renderStartSeason();
+  await pressButton('Next');
+  api.seedRecords({ budget: [buildBudget({ combinedPerHa: 20000, updatedAt: new Date().toISOString() })] });
+  await triggerSync();
+
+  await confirmSeason();
+
+  expect(screen.getByRole('button', { name: 'Season: 2027/28' })).toBeOnTheScreen();
+  expect(screen.getByTestId('dashboard-cost')).toHaveTextContent('R2 000 000.00');
+});
+
+it('does not copy an overhead that another phone adds to the new season during the preview', async () => {
+  const overhead = factories.buildOverheadCost();
+  const { api, triggerSync } = await renderStartSeason({
+    season: [buildSeason(), NEXT_SEASON],
+    overheadCost: [overhead],
+  });
+  await pressButton('Next');
+  await pressButton('Preview');
+  api.seedRecords({ overheadCost: [{ ...overhead, id: buildId(2), seasonId: NEXT_SEASON.id, amount: 200000 }] });
+  await triggerSync();
+
+  await pressButton('Start season');
+
+  expect(screen.getByTestId('dashboard-profit-after-overheads')).toHaveTextContent('R400 000.00', { exact: false });
+});

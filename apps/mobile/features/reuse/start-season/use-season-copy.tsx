@@ -75,9 +75,10 @@ export function useSeasonCopy(getRecordId: (key: string) => string) {
   }
 
   /** Resolves to whether the season was saved. */
-  async function startSeason(selection: PlanSelection, edits: RecordEdit[]): Promise<boolean> {
+  async function saveSeason(selection: PlanSelection, adjustments: SeasonAdjustments): Promise<boolean> {
     const { id, label } = selection.target.season;
-    if (!(await confirmEdits(selection, edits))) return false;
+    // Rebuilt, so that an overhead synced into the target season during the confirmation is not counted twice.
+    const edits = buildEdits(selection, adjustments);
     if (!isTargetAvailable(selection, edits)) {
       showToast({ message: t('reuse.startSeason.targetUnavailable', { season: label }), isError: true });
       return false;
@@ -86,5 +87,5 @@ export function useSeasonCopy(getRecordId: (key: string) => string) {
     return true;
   }
 
-  return { buildEdits, startSeason };
+  return { buildEdits, confirmEdits, saveSeason };
 }

@@ -8,9 +8,11 @@ import { isSameCrop } from '@/domain/crop';
 import { groupPlansByCrop } from '@/domain/crop-changes';
 import type { DecimalLimits } from '@/domain/decimal-input';
 import { useRecordIdCache } from '@/features/records/use-record-id-cache';
+import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useFormatter } from '@/i18n/use-formatter';
+import { selectPlanSummariesBySeason } from '@/store/selectors/plan-summaries';
 import { getDefaultCropChange, useCropChangesSchema, type EditableCropGroup } from '../crop-change-schema';
-import type { PlanSelection, PlanSelectionValues } from './plan-selection';
+import { refreshPlanSelection, type PlanSelection, type PlanSelectionValues } from './plan-selection';
 import { useSeasonCopy } from './use-season-copy';
 
 export const COST_INCREASE_LIMITS: DecimalLimits = { min: 0, max: 100, maxDecimals: 2 };
@@ -28,8 +30,11 @@ export function useStartSeasonForm() {
   const { formatRand } = useFormatter();
   const { createOptionalDecimalSchema } = useFieldSchemas();
   const getRecordId = useRecordIdCache();
-  const { buildEdits, startSeason } = useSeasonCopy(getRecordId);
-  const [selection, setSelection] = useState<PlanSelection | null>(null);
+  const { buildEdits, confirmEdits, saveSeason } = useSeasonCopy(getRecordId);
+  const [completedSelection, setCompletedSelection] = useState<PlanSelection | null>(null);
+  const sourceSeasonId = completedSelection?.sourceSeason.id;
+  const summaries = useScreenSelector((state) => selectPlanSummariesBySeason(state, sourceSeasonId));
+  const selection = completedSelection && refreshPlanSelection(completedSelection, summaries);
   const cropGroups = selection ? listCropGroups(selection) : [];
 
   const { form, saveButtonProps } = useEditorForm({
@@ -43,7 +48,7 @@ export function useStartSeasonForm() {
       costIncreasePercent: '',
       cropChanges: [],
     },
-    onBack: selection ? () => setSelection(null) : undefined,
+    onBack: selection ? () => setCompletedSelection(null) : undefined,
     async onSave(adjustments, closeEditor): Promise<void> {
       if (!selection) return;
       const edits = buildEdits(selection, adjustments);
@@ -56,7 +61,7 @@ export function useStartSeasonForm() {
           { message: t('reuse.startSeason.costOverLimit', amounts) },
           { shouldFocus: true },
         );
-      } else if (await startSeason(selection, edits)) {
+      } else if ((await confirmEdits(selection, edits)) && (await saveSeason(selection, adjustments))) {
         closeEditor();
       }
     },
@@ -69,7 +74,7 @@ export function useStartSeasonForm() {
     );
     form.setValue('cropChanges', cropChanges);
     form.clearErrors();
-    setSelection(newSelection);
+    setCompletedSelection(newSelection);
   }
 
   return { form, saveButtonProps, getRecordId, selection, cropGroups, completeSelection };
