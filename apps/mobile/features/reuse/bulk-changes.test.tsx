@@ -56,6 +56,27 @@ describe('copying a budget', () => {
     expect(screen.getByText('Tick at least one plan')).toBeOnTheScreen();
   });
 
+  it('keeps a ticked plan of another crop when all plans of the crop are ticked', async () => {
+    await renderApp({ records, path: ontoPath });
+
+    await pressByRole('checkbox', /Pan/);
+    await pressButton('All of this crop');
+
+    expect(screen.getByRole('button', { name: 'Copy onto 3 plans' })).toBeOnTheScreen();
+  });
+
+  it('asks for a plan when another phone has deleted the only ticked one', async () => {
+    const { api, triggerSync } = await renderApp({ records, path: ontoPath });
+    api.seedRecords({
+      cropPlan: [buildCropPlan({ id: BULT_PLAN_ID, deleted: true, updatedAt: new Date().toISOString() })],
+    });
+    await triggerSync();
+
+    await pressButton('Copy budget');
+
+    expect(screen.getByText('Tick at least one plan')).toBeOnTheScreen();
+  });
+
   it('replaces the lines with those of an earlier season, at this season’s input prices', async () => {
     const seasonId = buildId(10);
     const oldPrice = buildFarmInputPrice({ id: buildId(11), seasonId, price: 18 });

@@ -27,7 +27,7 @@ export function TargetPlanList({ source }: { source: PlanSummary }) {
   const getRowProps = useBudgetRowProps();
   const targets = useScreenSelector((state) => selectOtherSummaries(state, source.plan.seasonId, source.plan));
   const cropTargets = targets.filter(({ plan }) => isSameCrop(plan, source.plan));
-  const { control, saveButtonProps } = useBudgetCopyForm({
+  const { form, control, submitForm, saveButtonProps } = useBudgetCopyForm({
     sourcePlanId: source.plan.id,
     targetPlanIds: cropTargets.filter(isBudgetEmpty).map(getPlanId),
   });
@@ -48,9 +48,19 @@ export function TargetPlanList({ source }: { source: PlanSummary }) {
     );
   }
 
+  function copyBudget() {
+    // `field.value` can hold a plan that another phone has since deleted or moved to another season.
+    form.setValue('targetPlanIds', selectedIds);
+    void submitForm();
+  }
+
   function getSelectionAction() {
-    if (cropTargets.some(({ plan }) => !selectedIds.includes(plan.id))) {
-      return { label: t('reuse.copyBudget.selectCrop'), onPress: () => field.onChange(cropTargets.map(getPlanId)) };
+    const unselectedIds = cropTargets.map(getPlanId).filter((id) => !selectedIds.includes(id));
+    if (unselectedIds.length > 0) {
+      return {
+        label: t('reuse.copyBudget.selectCrop'),
+        onPress: () => field.onChange([...selectedIds, ...unselectedIds]),
+      };
     }
     if (selectedIds.length === 0) return undefined;
     return { label: t('reuse.copyBudget.selectNone'), onPress: () => field.onChange([]) };
@@ -93,6 +103,7 @@ export function TargetPlanList({ source }: { source: PlanSummary }) {
           {...saveButtonProps}
           label={t('reuse.copyBudget.copyOnto', { count: selectedIds.length })}
           error={fieldState.invalid ? t('reuse.plansRequired') : saveButtonProps.error}
+          onPress={copyBudget}
         />
       </PageFooter>
     </>

@@ -36,7 +36,9 @@ function resolveBudgetCopy(state: RecordsState, { sourcePlanId, targetPlanIds }:
     selectInputPricesBySeason(state, targetSeasonId),
   );
   const costLines = isSameSeason ? source.costLines : relinkCostLines(source.costLines, inputPriceIds);
-  const edits = targets.flatMap((target) => buildBudgetCopyEdits({ ...source, costLines }, target, randomUUID));
+  const edits = targets.flatMap((target) =>
+    buildBudgetCopyEdits({ budget: source.budget, costLines }, target, randomUUID),
+  );
   return { source, targets, targetSeasonId, isSameSeason, edits };
 }
 
