@@ -5,6 +5,7 @@ import { SCENARIO_NAMES } from '@/domain/scenarios';
 import { describeProfitScope, describeUnpricedTonnes } from '@/features/scenarios/outcome-labels';
 import { joinDetails } from '@/i18n/labels';
 import { getProvinceName } from '@/i18n/provinces';
+import { sortByName } from '@/store/selectors/record-tables';
 import type { ReportContext } from '../report-context';
 import type { SeasonReport } from '../select-season-report';
 import {
@@ -20,7 +21,7 @@ import { markup, type Markup } from './markup';
 
 function describeFarms({ farm, summaries }: SeasonReport, { t }: ReportContext): string {
   if (farm) return joinDetails(farm.name, farm.province && getProvinceName(farm.province, t));
-  const farmNames = [...new Set(summaries.map((summary) => summary.farm.name))].sort();
+  const farmNames = sortByName([...new Set(summaries.map((summary) => summary.farm))]).map(({ name }) => name);
   return `${t('dashboard.allFarms')}: ${farmNames.join(', ')}`;
 }
 

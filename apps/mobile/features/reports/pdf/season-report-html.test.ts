@@ -28,6 +28,12 @@ function listRows(html: string): string[] {
   );
 }
 
+it('names the farms in the order of the Farms screen', async () => {
+  const farm = [buildFarm({ name: 'Plaas 10' }), buildFarm({ id: buildId(1), name: 'Plaas 2' })];
+
+  expect(await buildHtml({ ...TWO_FARMS, farm })).toContain('All farms: Plaas 2, Plaas 10');
+});
+
 it('subtracts overheads from the profit of each scenario', async () => {
   const rows = listRows(await buildHtml({ overheadCost: [buildOverheadCost()] }));
 
