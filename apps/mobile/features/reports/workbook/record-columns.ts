@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import type { CostCategory, Crop, RecordByType, RecordType } from '@/api/records';
 import { getSiloName, selectSilos } from '@/features/silos/silo-reference';
@@ -42,9 +43,12 @@ export function createRecordColumns(state: RootState, t: TFunction): RecordColum
   const buildFarmCell = (id: string) => buildTextCell(selectFarmById(state, id)?.name);
   const buildSeasonCell = (id: string) => buildTextCell(selectSeasonById(state, id)?.label);
   const buildCropCell = (crop: Crop) => t(`terms.crops.${crop}`);
-  const buildCategoryCell = (category: CostCategory) => t(`terms.costCategories.${category}`);
-  const buildChoiceCell = (value: keyof Translations['sync']['values'] | boolean) => t(`sync.values.${value}`);
-  const buildUnitCell = (unit: string) => buildTextCell(getUnitName(unit, t));
+  // Every cost line has these cells, and `t` costs more than the rest of its row.
+  const buildCategoryCell = weakMapMemoize((category: CostCategory) => t(`terms.costCategories.${category}`));
+  const buildChoiceCell = weakMapMemoize((value: keyof Translations['sync']['values'] | boolean) =>
+    t(`sync.values.${value}`),
+  );
+  const buildUnitCell = weakMapMemoize((unit: string) => buildTextCell(getUnitName(unit, t)));
   const buildRandCell = (value: number) => buildNumberCell(value, 'rand');
   const buildRandPerTonneCell = (value: number) => buildNumberCell(value, 'randPerTonne');
   const buildUnitPriceCell = (value: number) => buildNumberCell(value, 'unitPrice');
