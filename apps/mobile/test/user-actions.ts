@@ -2,6 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { parseCalendarDate } from '@/domain/calendar-date';
+import { OWNER_CREDENTIALS } from './fakes/fake-accounts';
 import { advanceTime } from './render-app';
 
 /** Presses the last match, which is the topmost one while a sheet or menu is open. */
@@ -32,4 +33,10 @@ export async function pickDate(label: string, date: string): Promise<void> {
   await openDropdown(label);
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, parseCalendarDate(date));
   await (Platform.OS === 'ios' ? pressButton('Done') : advanceTime());
+}
+
+export async function submitSignIn({ email, password } = OWNER_CREDENTIALS): Promise<void> {
+  await fillInput('Email', email);
+  await fillInput('Password', password);
+  await pressButton('Sign in');
 }

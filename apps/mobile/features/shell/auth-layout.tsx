@@ -1,8 +1,9 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { useSessionState } from '@/features/session/session-context';
 
 export function AuthLayout() {
   const { status } = useSessionState();
-  if (status === 'signedIn') return <Redirect href="/start" />;
+  const { next } = useLocalSearchParams<{ next?: string }>();
+  if (status === 'signedIn') return <Redirect href={{ pathname: '/start', params: { next } }} />;
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { SignInBanner } from '@/features/auth/sign-in-banner';
 import { useAccountLanguage } from '@/features/language/use-account-language';
@@ -9,11 +9,14 @@ import { useOfflineSyncToast } from '@/features/sync-status/use-offline-sync-toa
 import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsFirstPullComplete } from '@/store/sync-selectors';
+import { SignInRedirect } from './sign-in-redirect';
 import { SignedInStack } from './signed-in-stack';
 
 export function SignedInLayout() {
   const sessionState = useSessionState();
-  if (sessionState.status !== 'signedIn') return <Redirect href="/sign-in" />;
+  // After a sign-out the current address is the previous user's screen, not a deep link.
+  const [wasSignedIn] = useState(sessionState.status === 'signedIn');
+  if (sessionState.status !== 'signedIn') return wasSignedIn ? <Redirect href="/sign-in" /> : <SignInRedirect />;
   const { session } = sessionState;
   return (
     // The key discards all screen state when another user signs in. The portal host lets overlays read the store.
