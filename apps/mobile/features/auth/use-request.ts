@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { getErrorCode, type ApiErrorCode } from '@/api/api-error';
+import { useExclusiveTask } from '@/components/use-exclusive-task';
 import { describeRequestError } from './describe-request-error';
 
 type RequestState = { status: 'idle' | 'pending' } | { status: 'failed'; error: unknown };
@@ -12,21 +13,19 @@ const RETRYABLE_ERROR_CODES: ApiErrorCode[] = ['network_error', 'timeout', 'serv
 export function useRequest() {
   const { t } = useTranslation();
   const [state, setState] = useState<RequestState>({ status: 'idle' });
-  // A ref, because a second tap can arrive before the render that disables the button.
-  const isPendingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  async function runRequest(sendRequest: () => Promise<void>): Promise<void> {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
-    setState({ status: 'pending' });
-    try {
-      await sendRequest();
-      setState({ status: 'idle' });
-    } catch (error) {
-      setState({ status: 'failed', error });
-      AccessibilityInfo.announceForAccessibility(describeRequestError(error, t));
-    }
-    isPendingRef.current = false;
+  function runRequest(sendRequest: () => Promise<void>): Promise<void> {
+    return runExclusively(async () => {
+      setState({ status: 'pending' });
+      try {
+        await sendRequest();
+        setState({ status: 'idle' });
+      } catch (error) {
+        setState({ status: 'failed', error });
+        AccessibilityInfo.announceForAccessibility(describeRequestError(error, t));
+      }
+    });
   }
 
   return {
