@@ -10,6 +10,12 @@ export type RefreshHandler = () => Promise<unknown>;
 /** A fraction of the list's height: above a toast, yet low enough to keep most of a header in view. */
 const REVEALED_VIEW_POSITION = 0.7;
 
+/**
+ * FlashList mounts the items within twice its `drawDistance` below the viewport. A list opens with a short distance, so
+ * that opening costs little more than the visible items, and takes FlashList's native default at the first scroll.
+ */
+const DRAW_DISTANCES = { initial: 75, scrolled: 250 };
+
 /** Padding that keeps scrolled content clear of the home bar and the tab bar's raised action. */
 export function usePagePadding(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
@@ -70,10 +76,14 @@ export function PageList<Item>({
   ...props
 }: PageListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCES.initial);
+  const footerStyle = [styles.content, !!props.data?.length && styles.footer];
   return (
     <FlashList
       {...props}
       ref={listRef}
+      drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(DRAW_DISTANCES.scrolled)}
       onLoad={() => {
         if (revealedItem) listRef.current?.scrollToItem({ item: revealedItem, viewPosition: REVEALED_VIEW_POSITION });
       }}
@@ -84,7 +94,7 @@ export function PageList<Item>({
       refreshControl={useRefreshControl(onRefresh)}
       ItemSeparatorComponent={isContiguous ? undefined : ItemGap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListFooterComponent={footer ? <View style={footerStyle}>{footer}</View> : null}
     />
   );
 }
@@ -96,6 +106,6 @@ function ItemGap() {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  footer: { gap: spacing.md, paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md },
   itemGap: { height: spacing.md },
 });
