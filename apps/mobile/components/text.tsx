@@ -1,5 +1,4 @@
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
 import { typography, type TextVariant } from '@/theme/tokens';
@@ -13,9 +12,12 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'onSurface', align = 'left', style, children, ...props }: TextProps) {
   const { colors } = useAppTheme();
   return (
-    <PaperText {...props} style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}>
+    <NativeText
+      {...props}
+      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+    >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 
