@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Amount } from '@/components/amount';
-import { Card } from '@/components/card';
-import { MetricTiles } from '@/components/metric-tiles';
+import { FieldMessage } from '@/components/forms/field-layout';
 import { Notice } from '@/components/notice';
-import { getProfitColor } from '@/components/profit-color';
-import { Text } from '@/components/text';
+import { GradientFigures, ProfitGradientCard } from '@/components/profit-gradient-card';
+import { isPlanComplete } from '@/domain/plan-summary';
 import { describeShortfall } from '@/features/scenarios/outcome-labels';
 import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -18,34 +15,28 @@ export function ReportPreview({ report: { totals, summaries, farm } }: { report:
   const formatter = useFormatter();
   const { formatRand, formatHectares, formatPercent } = formatter;
   const shortfallText = describeShortfall(totals, t, formatter);
-  const incompletePlan = summaries.find(({ projection }) => !projection.isComplete)?.plan;
+  const incompletePlan = summaries.find((summary) => !isPlanComplete(summary))?.plan;
   return (
     <>
-      <Card testID="report-preview">
-        <View>
-          <Text variant="label" color="onSurfaceVariant">
-            {t('scenarios.profitBeforeOverheads')}
-          </Text>
-          <Amount variant="headline" color={getProfitColor(totals.profit, 'primary')}>
-            {formatRand(totals.profit)}
-          </Amount>
-          <Text variant="caption" color="onSurfaceVariant">
-            {joinDetails(t('summary.planCount', { count: totals.planCount }), formatHectares(totals.hectares))}
-          </Text>
-        </View>
-        <MetricTiles
-          metrics={[
-            { label: t('terms.figures.directCosts'), value: formatRand(totals.totalCost), tone: 'neutral' },
-            { label: t('terms.figures.marketed'), value: formatPercent(totals.percentMarketed), tone: 'info' },
+      <ProfitGradientCard
+        label={t('scenarios.profitBeforeOverheads')}
+        profit={totals.profit}
+        caption={joinDetails(t('summary.planCount', { count: totals.planCount }), formatHectares(totals.hectares))}
+        testID="report-profit"
+      >
+        <GradientFigures
+          figures={[
+            { label: t('terms.figures.directCosts'), value: formatRand(totals.totalCost), testID: 'report-cost' },
+            {
+              label: t('terms.figures.marketed'),
+              value: formatPercent(totals.percentMarketed),
+              testID: 'report-marketed',
+            },
           ]}
         />
         {shortfallText !== null && <Notice tone="warning" message={shortfallText} />}
-        {farm && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {t('reports.overheadsHint')}
-          </Text>
-        )}
-      </Card>
+      </ProfitGradientCard>
+      {farm && <FieldMessage hint={t('reports.overheadsHint')} />}
       {incompletePlan && (
         <Notice
           tone="warning"

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ChipScrollView } from '@/components/chip';
 import { Disclaimer } from '@/components/disclaimer';
 import { EmptyState } from '@/components/empty-state';
 import { SelectChip } from '@/components/forms/select-chip';
@@ -14,19 +14,19 @@ import { PageScrollView } from '@/components/page/page-content';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { selectFarms } from '@/store/selectors/farms';
 import { selectActiveSeason, selectSeasonById, selectSeasons } from '@/store/selectors/seasons';
-import { spacing } from '@/theme/tokens';
 import { DocumentCard } from './document-card';
 import { buildSeasonReportHtml } from './pdf/season-report-html';
 import { ReportPreview } from './report-preview';
 import { selectSeasonReport, type SeasonReport } from './select-season-report';
 import { buildPlanSheets } from './workbook/plan-sheets';
 
+/** No farm has this id, so `selectSeasonReport` selects all farms. */
 const ALL_FARMS = 'all';
 
 export function ReportsScreen() {
   const { t } = useTranslation();
   const [seasonId, setSeasonId] = useState<string>();
-  const [farmId, setFarmId] = useState<string>();
+  const [farmId, setFarmId] = useState(ALL_FARMS);
   const seasons = useScreenSelector(selectSeasons);
   const farms = useScreenSelector(selectFarms);
   const report = useScreenSelector((state) => {
@@ -35,7 +35,7 @@ export function ReportsScreen() {
   });
 
   const filters = report && (
-    <View style={styles.filters}>
+    <ChipScrollView>
       <SelectChip
         label={t('terms.recordTypes.season')}
         options={seasons.map(({ id, label }) => ({ value: id, label }))}
@@ -49,9 +49,9 @@ export function ReportsScreen() {
           ...farms.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         value={report.farm?.id ?? ALL_FARMS}
-        onChange={(value) => setFarmId(value === ALL_FARMS ? undefined : value)}
+        onChange={setFarmId}
       />
-    </View>
+    </ChipScrollView>
   );
 
   return (
@@ -62,7 +62,7 @@ export function ReportsScreen() {
       headerContent={filters}
     >
       <PageScrollView>
-        <ReportContent report={report} onShowAllFarms={() => setFarmId(undefined)} />
+        <ReportContent report={report} onShowAllFarms={() => setFarmId(ALL_FARMS)} />
       </PageScrollView>
     </Page>
   );
@@ -116,7 +116,3 @@ function ReportContent({ report, onShowAllFarms }: { report: SeasonReport | unde
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
