@@ -16,6 +16,7 @@ export function listScenarioRows(projections: Projection[], t: TFunction, format
   const { formatRand, formatTonnes, formatRandPerTonne, formatYield } = formatter;
   const hasShortfall = projections.some((projection) => projection.hasShortfall);
   const isPartlyPriced = projections.some(({ revenue, contractedRevenue }) => !revenue && contractedRevenue.gt(0));
+  const isBudgetComplete = projections.every((projection) => projection.isBudgetComplete);
   const rows: ScenarioRow[] = [
     { figure: 'profit', label: t('scenarios.profitBeforeOverheads'), formatValue: formatRand },
     {
@@ -40,7 +41,11 @@ export function listScenarioRows(projections: Projection[], t: TFunction, format
       formatValue: formatRand,
       isHidden: !isPartlyPriced,
     },
-    { figure: 'totalCost', label: t('terms.figures.directCosts'), formatValue: formatRand },
+    {
+      figure: 'totalCost',
+      label: isBudgetComplete ? t('terms.figures.directCosts') : t('scenarios.costsSoFar'),
+      formatValue: formatRand,
+    },
     { figure: 'breakEvenPrice', label: t('terms.figures.breakEvenPrice'), formatValue: formatRandPerTonne },
     { figure: 'breakEvenYield', label: t('terms.figures.breakEvenYield'), formatValue: formatYield },
   ];

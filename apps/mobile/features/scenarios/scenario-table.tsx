@@ -11,7 +11,7 @@ import { tones } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { listScenarioRows } from './scenario-rows';
-import { ScrollableTable, StickyLabel } from './scrollable-table';
+import { CellText, ScrollableTable, StickyLabel } from './scrollable-table';
 
 const SCENARIO_TONES = { pessimistic: tones.error, expected: tones.primary, optimistic: tones.info };
 const COLUMN_GAP = 6;
@@ -68,9 +68,9 @@ export function ScenarioTable({ scenarios }: { scenarios: Record<ScenarioName, P
                   aria-label={`${label}, ${t(`terms.scenarios.${name}`)}: ${text}`}
                   style={styles.cell}
                 >
-                  <Amount variant="label" align="right" color={color} testID={`scenario-${figure}`}>
+                  <CellText align="right" color={color} testID={`scenario-${figure}`}>
                     {text}
-                  </Amount>
+                  </CellText>
                 </View>
               ))}
             </View>
@@ -82,7 +82,7 @@ export function ScenarioTable({ scenarios }: { scenarios: Record<ScenarioName, P
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.sm },
+  card: { padding: spacing.md, paddingBottom: spacing.sm },
   header: { marginBottom: spacing.xs },
   tile: { padding: spacing.sm, borderRadius: radius.tile },
   row: { gap: 2, paddingVertical: 9 },

@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildBaseCase, buildBudget, buildContract, buildCropPlan, PLAN_ID, type RecordLists } from '@/test/factories';
+import {
+  buildBaseCase,
+  buildBudget,
+  buildContract,
+  buildCostLine,
+  buildCropPlan,
+  buildId,
+  PLAN_ID,
+  type RecordLists,
+} from '@/test/factories';
 import { renderApp } from '@/test/render-app';
 import { getTextsByTestId } from '@/test/screen-texts';
 import { fillInput, pressButton, pressByRole, pressTab } from '@/test/user-actions';
@@ -142,6 +151,15 @@ describe('an incomplete plan', () => {
     await pressButton(/^No profit to show yet/);
 
     expect(screen.getByRole('tab', { name: 'Budget' })).toBeSelected();
+  });
+
+  it('labels the usable lines of an incomplete budget as costs so far', async () => {
+    await renderScenarios({
+      budget: [buildBudget({ mode: 'itemised' })],
+      costLine: [buildCostLine({ perHa: 500 }), buildCostLine({ id: buildId(1), perHa: null })],
+    });
+
+    expect(screen.getByLabelText('Direct costs so far, Expected: R50 000.00')).toBeOnTheScreen();
   });
 
   it('shows the contracted revenue and the tonnes that need a price', async () => {

@@ -1,25 +1,36 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { estimateTextWidth } from '@/components/estimate-text-width';
+import { Text, type TextProps } from '@/components/text';
 import { useAppTheme } from '@/theme/theme';
+import { spacing, typography } from '@/theme/tokens';
 
 interface ScrollableTableProps {
   columnCount: number;
   cellTexts: string[];
-  /** The width that gaps, padding and row labels take. */
+  /** The width that gaps and row labels take. */
   reservedWidth: number;
   children: ReactNode;
 }
 
-const MIN_CELL_FONT_SIZE = 10;
+const FULL_FONT_SIZE = typography.label.fontSize;
+const FONT_SIZES = [FULL_FONT_SIZE, 12, 11, 10];
 
 const ScrollOffsetContext = createContext(new Animated.Value(0));
+const FontSizeContext = createContext<number>(FULL_FONT_SIZE);
 
-/** Fills its container, and scrolls sideways once `cellTexts` would scale below a readable size. */
+/** Gives all cells the largest font size at which the columns fit. When none fits, it scrolls sideways at full size. */
 export function ScrollableTable({ columnCount, cellTexts, reservedWidth, children }: ScrollableTableProps) {
   const { fontScale } = useWindowDimensions();
   const [scrollOffset] = useState(() => new Animated.Value(0));
-  const columnWidth = Math.max(...cellTexts.map((text) => estimateTextWidth(text, MIN_CELL_FONT_SIZE * fontScale)));
+  const [viewportWidth, setViewportWidth] = useState(0);
+
+  function getTableWidth(fontSize: number): number {
+    const textWidth = Math.max(...cellTexts.map((text) => estimateTextWidth(text, fontSize * fontScale)));
+    return columnCount * (textWidth + spacing.xs) + reservedWidth;
+  }
+
+  const fontSize = FONT_SIZES.find((size) => getTableWidth(size) <= viewportWidth) ?? FULL_FONT_SIZE;
   return (
     <Animated.ScrollView
       horizontal
@@ -27,13 +38,21 @@ export function ScrollableTable({ columnCount, cellTexts, reservedWidth, childre
       persistentScrollbar
       scrollEventThrottle={16}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollOffset } } }], { useNativeDriver: true })}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       contentContainerStyle={styles.content}
     >
-      <View style={[styles.content, { width: columnCount * columnWidth + reservedWidth }]}>
-        <ScrollOffsetContext value={scrollOffset}>{children}</ScrollOffsetContext>
+      <View style={[styles.content, { width: getTableWidth(fontSize) }]}>
+        <ScrollOffsetContext value={scrollOffset}>
+          <FontSizeContext value={fontSize}>{children}</FontSizeContext>
+        </ScrollOffsetContext>
       </View>
     </Animated.ScrollView>
   );
+}
+
+/** One of the `cellTexts` of a ScrollableTable. */
+export function CellText(props: Pick<TextProps, 'color' | 'align' | 'testID' | 'children'>) {
+  return <Text {...props} variant="label" numberOfLines={1} style={{ fontSize: use(FontSizeContext) }} />;
 }
 
 /** A row label that keeps its position while its ScrollableTable scrolls. */

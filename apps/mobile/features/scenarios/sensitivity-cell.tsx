@@ -1,9 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { Amount } from '@/components/amount';
 import { Touchable } from '@/components/touchable';
+import { chartColors } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { CellText } from './scrollable-table';
 
 interface SensitivityCellProps {
   text: string;
@@ -17,9 +18,9 @@ interface SensitivityCellProps {
   onPress: () => void;
 }
 
-const MIN_TINT_OPACITY = 0.08;
-/** The highest opacity at which the text keeps 4.5:1 contrast in both colour schemes. */
-const MAX_TINT_OPACITY = 0.42;
+const MIN_TINT_OPACITY = 0.12;
+/** The text keeps 4.5:1 contrast on it in both colour schemes. */
+const MAX_TINT_OPACITY = 0.58;
 const CELL_RADIUS = 10;
 
 export function SensitivityCell({
@@ -35,15 +36,15 @@ export function SensitivityCell({
   const tint = isLoss
     ? { backgroundColor: colors.errorContainer }
     : {
-        backgroundColor: colors.primary,
+        backgroundColor: chartColors.green,
         opacity: MIN_TINT_OPACITY + intensity * (MAX_TINT_OPACITY - MIN_TINT_OPACITY),
       };
   return (
     <Touchable role="radio" aria-label={label} aria-checked={isSelected} onPress={onPress} style={styles.cell}>
       <View style={[StyleSheet.absoluteFill, tint]} />
-      <Amount variant="label" align="center" color={isLoss ? 'error' : 'onSurface'}>
+      <CellText align="center" color={isLoss ? 'error' : 'onSurface'}>
         {text}
-      </Amount>
+      </CellText>
       {hasShortfall && (
         <View style={styles.shortfallMarker}>
           <TriangleAlert size={11} strokeWidth={2.5} color={colors.onWarningContainer} />
@@ -59,7 +60,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 2,
     borderRadius: CELL_RADIUS,
     overflow: 'hidden',
   },

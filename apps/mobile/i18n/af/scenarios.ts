@@ -4,10 +4,11 @@ export const scenarios: Translations['scenarios'] = {
   profitPerHectare: 'Wins per hektaar',
   profitBeforeOverheads: 'Wins voor oorhoofse koste',
   contractedRevenue: 'Inkomste uit kontrakte',
+  costsSoFar: 'Direkte koste tot dusver',
   requiredPrice: 'Jou onverkoopte {{tonnes}} moet {{price}} haal om die direkte koste te dek.',
   costCovered: 'Teen die verwagte opbrengs dek jou kontrakte reeds die direkte koste.',
   unpricedTonnes: '{{tonnes}} kort nog ’n planprys',
-  incompleteTitle: 'Nog geen wins om te wys nie',
+  incompleteTitle: 'Nog geen winssyfer nie',
   shortfall: {
     label: 'Tekort op kontrakte',
     tonnes: '{{tonnes}} tekort op kontrakte',
@@ -21,8 +22,8 @@ export const scenarios: Translations['scenarios'] = {
     assumption: 'Veronderstelde uitkoopprys',
     defaultRule:
       'Pryse styg in ’n droogte, dus neem ons aan jy koop die tekort uit teen {{percent}}% bo die hoogste van jou planprys en vasgestelde prys.',
-    changeHint: '{{price}} vir die graan wat jy nie kan lewer nie. Tik om dit te verander.',
-    notSaved: 'Net vir hierdie scenario’s. Jou plan bly soos dit is.',
+    changeHint: '{{price}} vir die graan wat jy nie kan lewer nie',
+    notSaved: 'Net vir dié scenario’s. Jou plan bly soos dit is.',
     apply: 'Gebruik dié prys',
     reset: 'Gebruik die voorgestelde prys',
   },

@@ -2,6 +2,7 @@ export const scenarios = {
   profitPerHectare: 'Profit per hectare',
   profitBeforeOverheads: 'Profit before overheads',
   contractedRevenue: 'Revenue from contracts',
+  costsSoFar: 'Direct costs so far',
   requiredPrice: 'Your unsold {{tonnes}} must fetch {{price}} to cover direct costs.',
   costCovered: 'At the expected yield, your contracts already cover the direct costs.',
   unpricedTonnes: '{{tonnes}} still needs a plan price',
@@ -19,7 +20,7 @@ export const scenarios = {
     assumption: 'Assumed buy-out price',
     defaultRule:
       'Prices rise in a drought, so we assume you buy out missing tonnes at {{percent}}% above your plan or locked price, whichever is higher.',
-    changeHint: '{{price}} for the tonnes you cannot deliver. Tap to change it.',
+    changeHint: '{{price}} for the tonnes you cannot deliver',
     notSaved: 'Only for these scenarios. Your plan stays as it is.',
     apply: 'Use this price',
     reset: 'Use the suggested price',
