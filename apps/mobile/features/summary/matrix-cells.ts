@@ -4,15 +4,13 @@ import type { Formatter } from '@/domain/formatter';
 import type { PlanTotals } from '@/domain/plan-totals';
 import type { ColorName } from '@/theme/colors';
 
-/** Labels and columns scroll separately, so each row has a fixed height, given at a font scale of 1. */
-export const HEADER_HEIGHT = 68;
 export const MATRIX_ROWS = [
-  { name: 'hectares', labelKey: 'terms.figures.hectares', height: 38 },
-  { name: 'cost', labelKey: 'summary.cost', height: 38 },
-  { name: 'expected', labelKey: 'terms.scenarios.expected', height: 38 },
-  { name: 'marketed', labelKey: 'terms.figures.marketed', height: 42 },
-  { name: 'profit', labelKey: 'terms.figures.profit', height: 60 },
-  { name: 'profitPerHa', labelKey: 'terms.figures.profitPerHectare', height: 42 },
+  { name: 'hectares', labelKey: 'terms.figures.hectares' },
+  { name: 'cost', labelKey: 'summary.cost' },
+  { name: 'expected', labelKey: 'terms.scenarios.expected' },
+  { name: 'marketed', labelKey: 'terms.figures.marketed' },
+  { name: 'profit', labelKey: 'terms.figures.profit' },
+  { name: 'profitPerHa', labelKey: 'terms.figures.profitPerHectare' },
 ] as const;
 
 interface MatrixCell {
@@ -30,11 +28,11 @@ export function buildMatrixCells(
   formatter: Formatter,
 ): MatrixCells {
   const { formatDecimal, formatRand, formatTonnes } = formatter;
-  const { profit, profitPerHa, incompletePlanCount } = totals;
+  const { profit, profitPerHa, planCount, incompletePlanCount } = totals;
   const color = isTotal ? 'onPrimaryContainer' : 'onSurface';
   const shortfallWarning = t('scenarios.shortfall.briefTonnes', { tonnes: formatTonnes(totals.shortfallTonnes) });
-  const incompleteWarning = isTotal
-    ? t('dashboard.excludedPlans', { count: incompletePlanCount })
+  const incompleteWarning = profit
+    ? t('summary.countedPlans', { completeCount: planCount - incompletePlanCount, planCount })
     : t('summary.incomplete');
   return {
     hectares: { text: formatDecimal(totals.hectares), color },

@@ -10,7 +10,7 @@ import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppTheme } from '@/theme/theme';
 import { spacing, typography } from '@/theme/tokens';
-import { buildMatrixCells, HEADER_HEIGHT, MATRIX_ROWS } from './matrix-cells';
+import { buildMatrixCells, MATRIX_ROWS } from './matrix-cells';
 
 interface MatrixColumnProps {
   title: string;
@@ -20,9 +20,11 @@ interface MatrixColumnProps {
   onPress?: () => void;
 }
 
-/** Fits a crop's name on one line, and a warning on two. */
-const MIN_CONTENT_WIDTH = 96;
-const MIN_TOTAL_CONTENT_WIDTH = 108;
+/** Fits a crop's name on one line. */
+const MIN_CONTENT_WIDTH = 88;
+/** Labels and columns scroll separately, so rows have fixed heights, given at a font scale of 1. */
+const HEADER_HEIGHT = 68;
+const ROW_HEIGHT = 44;
 
 export function MatrixColumn({ title, subtitles, totals, onPress }: MatrixColumnProps) {
   const { t } = useTranslation();
@@ -30,9 +32,11 @@ export function MatrixColumn({ title, subtitles, totals, onPress }: MatrixColumn
   const { fontScale } = useWindowDimensions();
   const isTotal = !onPress;
   const cells = buildMatrixCells(totals, isTotal, t, useFormatter());
-  const textWidths = Object.values(cells).map(({ text }) => estimateTextWidth(text, typography.label.fontSize));
-  const contentWidth = Math.max(isTotal ? MIN_TOTAL_CONTENT_WIDTH : MIN_CONTENT_WIDTH, ...textWidths);
-  const width = contentWidth * fontScale + 2 * spacing.sm;
+  const textWidths = Object.values(cells).flatMap(({ text, warning = '' }) => [
+    estimateTextWidth(text, typography.label.fontSize),
+    estimateTextWidth(warning, typography.caption.fontSize),
+  ]);
+  const width = Math.max(MIN_CONTENT_WIDTH, ...textWidths) * fontScale + 2 * spacing.sm;
   const cellLabels = MATRIX_ROWS.map(({ name, labelKey }) =>
     joinDetails(`${t(labelKey)} ${cells[name].text}`, cells[name].warning),
   );
@@ -50,10 +54,10 @@ export function MatrixColumn({ title, subtitles, totals, onPress }: MatrixColumn
           </Text>
         ))}
       </View>
-      {MATRIX_ROWS.map(({ name, height }) => {
+      {MATRIX_ROWS.map(({ name }) => {
         const { text, color, warning } = cells[name];
         return (
-          <RowCell key={name} height={height}>
+          <RowCell key={name}>
             <Amount variant="label" color={color} align="right" testID={`matrix-${isTotal ? 'total' : 'plan'}-${name}`}>
               {text}
             </Amount>
@@ -85,8 +89,8 @@ export function MatrixRowLabels() {
   const { fontScale } = useWindowDimensions();
   return (
     <View aria-hidden testID="matrix-row-labels" style={{ paddingTop: HEADER_HEIGHT * fontScale }}>
-      {MATRIX_ROWS.map(({ name, labelKey, height }) => (
-        <RowCell key={name} height={height}>
+      {MATRIX_ROWS.map(({ name, labelKey }) => (
+        <RowCell key={name}>
           <Text variant="bodySmall" color="onSurfaceVariant" style={styles.rowLabel}>
             {t(labelKey)}
           </Text>
@@ -96,11 +100,11 @@ export function MatrixRowLabels() {
   );
 }
 
-function RowCell({ height, children }: { height: number; children: ReactNode }) {
+function RowCell({ children }: { children: ReactNode }) {
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.cell, styles.rowCell, { height: height * fontScale, borderColor: colors.outlineVariant }]}>
+    <View style={[styles.cell, styles.rowCell, { height: ROW_HEIGHT * fontScale, borderColor: colors.outlineVariant }]}>
       {children}
     </View>
   );

@@ -6,19 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowCardSegment } from '@/components/card';
 import { CheckboxRow } from '@/components/checkbox-row';
-import { Chip } from '@/components/chip';
+import { ChipScrollView } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { MultiSelectChip } from '@/components/forms/select-chip';
 import { PageList, PageScrollView } from '@/components/page/page-content';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
 import { sumBy } from '@/domain/decimal';
-import type { PlanSummary } from '@/domain/plan-summary';
+import { isPlanComplete, type PlanSummary } from '@/domain/plan-summary';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { ExportSummaryButton } from '@/features/reports/export-summary-button';
 import { getCropName, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
-import { selectPlans } from '@/store/selectors/plans';
+import { selectHasPlans } from '@/store/selectors/plans';
 import { selectCropPositionsBySeason } from '@/store/selectors/portfolio';
 import { selectActiveSeason } from '@/store/selectors/seasons';
 import { spacing } from '@/theme/tokens';
@@ -29,7 +29,7 @@ import { FILTER_NAMES, useSummaryFilters } from './use-summary-filters';
 export function SummaryView() {
   const { t } = useTranslation();
   const activeSeason = useScreenSelector(selectActiveSeason);
-  const hasPlans = useScreenSelector((state) => selectPlans(state).length > 0);
+  const hasPlans = useScreenSelector(selectHasPlans);
   if (activeSeason && hasPlans) return <PlanComparison key={activeSeason.id} activeSeasonId={activeSeason.id} />;
   return (
     <PageScrollView>
@@ -46,7 +46,7 @@ export function SummaryView() {
 /** The matrix is the list's header, so any number of plans leaves it at the top. */
 function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
   const { t } = useTranslation();
-  const { formatTonnes } = useFormatter();
+  const { formatTonnes, formatHectares } = useFormatter();
   const { filters, summaries, setFilter, clearFilters } = useSummaryFilters(activeSeasonId);
   const { selectedSummaries, setSelected, isSelected } = usePlanSelection(summaries);
   const seasonIds = [...new Set(summaries.map(({ plan }) => plan.seasonId))];
@@ -61,9 +61,16 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
     return joinDetails(seasonIds.length > 1 && seasonOption?.label, farm.name);
   }
 
+  const incompleteCount = selectedSummaries.filter((summary) => !isPlanComplete(summary)).length;
+  const notes = [
+    incompleteCount > 0 ? t('summary.partialProfitNote', { count: incompleteCount }) : t('summary.profitNote'),
+    unlinkedTonnes > 0 && t('summary.unlinkedNote', { tonnes: formatTonnes(unlinkedTonnes) }),
+  ];
+  const isAllSelected = selectedSummaries.length === summaries.length;
+
   const header = (
     <>
-      <View style={styles.chips}>
+      <ChipScrollView>
         {FILTER_NAMES.map((name) => (
           <MultiSelectChip
             key={name}
@@ -73,7 +80,7 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
             onChange={(values) => setFilter(name, values)}
           />
         ))}
-      </View>
+      </ChipScrollView>
       {summaries.length === 0 ? (
         <EmptyState
           icon={SearchX}
@@ -87,8 +94,7 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
           <SummaryMatrix summaries={selectedSummaries} describeContext={describeContext} />
           <View style={styles.matrixFooter}>
             <Text variant="caption" color="onSurfaceVariant" style={styles.note}>
-              {t('summary.profitNote')}
-              {unlinkedTonnes > 0 && ` ${t('summary.unlinkedNote', { tonnes: formatTonnes(unlinkedTonnes) })}`}
+              {notes.filter(Boolean).join(' ')}
             </Text>
             <ExportSummaryButton summaries={selectedSummaries} />
           </View>
@@ -97,12 +103,10 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
               selectedCount: selectedSummaries.length,
               planCount: summaries.length,
             })}
-            trailing={
-              <View style={styles.chips}>
-                <Chip label={t('summary.selectAll')} onPress={() => setSelected(summaries, true)} />
-                <Chip label={t('summary.selectNone')} onPress={() => setSelected(summaries, false)} />
-              </View>
-            }
+            action={{
+              label: isAllSelected ? t('summary.selectNone') : t('summary.selectAll'),
+              onPress: () => setSelected(summaries, !isAllSelected),
+            }}
           />
         </>
       )}
@@ -121,6 +125,9 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
           <CheckboxRow
             title={getCropName(item.plan, t)}
             subtitle={joinDetails(item.plan.fieldName, describeContext(item))}
+            value={formatHectares(item.plan.hectares)}
+            valueVariant="bodySmall"
+            valueColor="onSurfaceVariant"
             isChecked={isSelected(item)}
             onToggle={() => setSelected([item], !isSelected(item))}
           />
@@ -131,7 +138,6 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   matrixFooter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   note: { flexGrow: 1, flexBasis: '35%' },
 });

@@ -47,7 +47,8 @@ describe('totals', () => {
   it('says how many incomplete plans the profit excludes', async () => {
     await renderSummary();
 
-    expect(screen.getByLabelText(/^Total.*Profit R4 637 500.00 · excludes 1 incomplete plan/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Total.*Profit R4 637 500.00 · 3 of 4 plans/)).toBeOnTheScreen();
+    expect(screen.getByText('Profit is before overheads and excludes 1 incomplete plan.')).toBeOnTheScreen();
   });
 
   it('adds the rounded costs that the columns show', async () => {
