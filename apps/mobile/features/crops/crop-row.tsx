@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Amount } from '@/components/amount';
+import { estimateTextWidth } from '@/components/estimate-text-width';
 import { CropTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
 import type { CropIdentity } from '@/domain/crop';
 import { getCropName } from '@/i18n/labels';
 import type { ColorName } from '@/theme/colors';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 
 interface CropRowProps {
   crop: CropIdentity;
@@ -18,8 +19,16 @@ interface CropRowProps {
   children?: ReactNode;
 }
 
-/** With less width beside the crop's name, `value` wraps instead of scaling down. */
-const MIN_VALUE_WIDTH = 96;
+const MIN_VALUE_FONT_SIZE = 11;
+
+/** `value` scales down beside the crop's name. Below the minimum size it wraps, and then starts where the name does. */
+function getValueStyle(value: string, fontScale: number): ViewStyle {
+  return {
+    flexGrow: 1,
+    flexBasis: estimateTextWidth(value, MIN_VALUE_FONT_SIZE * fontScale),
+    maxWidth: estimateTextWidth(value, typography.bodyStrong.fontSize * fontScale),
+  };
+}
 
 /** A crop with its key figure. Unlike in ListRow, `subtitle` extends below `value`, so that it fits on one line. */
 export function CropRow({ crop, subtitle, value, valueColor, children }: CropRowProps) {
@@ -34,7 +43,7 @@ export function CropRow({ crop, subtitle, value, valueColor, children }: CropRow
             {getCropName(crop, t)}
           </Text>
           {value !== undefined && (
-            <View style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}>
+            <View style={getValueStyle(value, fontScale)}>
               <Amount color={valueColor} align="right">
                 {value}
               </Amount>
@@ -55,7 +64,12 @@ export function CropRow({ crop, subtitle, value, valueColor, children }: CropRow
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   title: { maxWidth: '100%' },
-  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { MetricTiles, type Metric } from '@/components/metric-tiles';
 import { Text } from '@/components/text';
@@ -10,6 +12,9 @@ import { describeMissingInput, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppSelector } from '@/store/hooks';
 import { selectFarms } from '@/store/selectors/farms';
+import type { ColorName } from '@/theme/colors';
+import { useAppTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 
 export const PlanCard = memo(function PlanCard({ summary: { plan, farm, projection } }: { summary: PlanSummary }) {
   const { t } = useTranslation();
@@ -26,7 +31,7 @@ export const PlanCard = memo(function PlanCard({ summary: { plan, farm, projecti
     },
     { label: t('terms.scenarios.expected'), value: formatTonnes(projection.productionTonnes), tone: 'info' },
     {
-      label: projection.isOverMarketed ? t('terms.figures.overMarketed') : t('terms.figures.marketed'),
+      label: t('terms.figures.marketed'),
       value: formatPercent(projection.percentMarketed),
       tone: projection.isOverMarketed ? 'error' : 'warning',
     },
@@ -41,11 +46,30 @@ export const PlanCard = memo(function PlanCard({ summary: { plan, farm, projecti
         valueColor={missingInput ? 'onSurfaceVariant' : profitTone}
       />
       <MetricTiles metrics={metrics} />
-      {missingInput && (
-        <Text variant="captionStrong" color="onWarningContainer">
-          {describeMissingInput(missingInput, t)}
-        </Text>
+      {missingInput && <WarningLine color="onWarningContainer" message={describeMissingInput(missingInput, t)} />}
+      {projection.isOverMarketed && (
+        <WarningLine
+          color="error"
+          message={t('plans.list.overMarketed', { tonnes: formatTonnes(projection.shortfallTonnes) })}
+        />
       )}
     </Card>
   );
+});
+
+function WarningLine({ color, message }: { color: ColorName; message: string }) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.warning}>
+      <TriangleAlert size={16} color={colors[color]} />
+      <Text variant="label" color={color} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  message: { flex: 1 },
 });

@@ -15,9 +15,10 @@ import { ScenariosTab } from '@/features/scenarios/scenarios-tab';
 import { getCropName, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { selectPlanSummaryById } from '@/store/selectors/plan-summaries';
-import { MissingPriceNotice, PlanFacts } from './plan-facts';
+import { PlanFacts } from './plan-facts';
 import { PlanFigures } from './plan-figures';
 import { PlanMenu } from './plan-menu';
+import { RevenueNotice } from './revenue-notice';
 
 const TABS = ['budget', 'scenarios', 'contracts', 'market'] as const;
 type PlanTab = (typeof TABS)[number];
@@ -70,7 +71,7 @@ function PlanDetail({ summary, tab }: { summary: PlanSummary; tab: PlanTab }) {
       }
     >
       {tab === 'budget' && (
-        <BudgetTab summary={summary} editor={budgetEditor} header={<MissingPriceNotice summary={summary} />}>
+        <BudgetTab summary={summary} editor={budgetEditor} header={<RevenueNotice summary={summary} />}>
           <PlanFacts summary={summary} />
         </BudgetTab>
       )}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
 import { SectionHeader } from '@/components/section-header';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
@@ -11,18 +10,6 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { selectSeasonById } from '@/store/selectors/seasons';
 import { PlanPriceRow } from './plan-price-row';
 import { openPlanEditor } from './plan-routes';
-
-/** Renders nothing unless the plan has unsold tonnes without a price. */
-export function MissingPriceNotice({ summary: { plan, projection } }: { summary: PlanSummary }) {
-  const { t } = useTranslation();
-  const { formatRand, formatTonnes } = useFormatter();
-  if (projection.revenue) return null;
-  const tonnes = formatTonnes(projection.unsoldTonnes);
-  const message = projection.marketedTonnes.gt(0)
-    ? t('plans.detail.needsPriceWithContracts', { tonnes, revenue: formatRand(projection.contractedRevenue) })
-    : t('plans.detail.needsPrice', { tonnes });
-  return <Notice tone="warning" message={message} onPress={() => openPlanEditor(plan.id)} />;
-}
 
 /** The inputs behind the plan's revenue, with the origin of its price. */
 export function PlanFacts({ summary: { plan, projection } }: { summary: PlanSummary }) {
@@ -46,12 +33,11 @@ export function PlanFacts({ summary: { plan, projection } }: { summary: PlanSumm
         />
         <ListRow
           title={t('terms.figures.revenue')}
-          subtitle={joinDetails(
-            projection.marketedTonnes.gt(0) &&
-              t('plans.detail.underContract', { tonnes: formatter.formatTonnes(projection.marketedTonnes) }),
-            projection.isOverMarketed && t('terms.figures.overMarketed'),
-          )}
-          subtitleColor={projection.isOverMarketed ? 'error' : undefined}
+          subtitle={
+            projection.marketedTonnes.gt(0)
+              ? t('plans.detail.underContract', { tonnes: formatter.formatTonnes(projection.marketedTonnes) })
+              : null
+          }
           value={formatter.formatRand(projection.revenue)}
         />
         <ListRow

@@ -4,20 +4,18 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { SearchInput } from '@/components/forms/search-input';
 import { PageList, PageScrollView } from '@/components/page/page-content';
 import { getCropKey } from '@/domain/crop';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { normaliseLabel } from '@/domain/text';
+import { ALL_CROPS, CropFilter } from '@/features/crops/crop-filter';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useSession } from '@/features/session/session-context';
-import { getCropName, getPlanName } from '@/i18n/labels';
+import { getPlanName } from '@/i18n/labels';
 import { selectHasPlans } from '@/store/selectors/plans';
 import { PlanCard } from './plan-card';
-
-const ALL_CROPS = 'all';
 
 export function EmptyPlanList() {
   const { t } = useTranslation();
@@ -44,7 +42,6 @@ export function PlanList({ summaries }: { summaries: PlanSummary[] }) {
   const [selectedCropKey, setSelectedCropKey] = useState(ALL_CROPS);
 
   const planByCropKey = new Map(summaries.map(({ plan }) => [getCropKey(plan), plan]));
-  const cropOptions = [...planByCropKey].map(([value, plan]) => ({ value, label: getCropName(plan, t) }));
   // The selected crop's last plan can be deleted, or the season changed.
   const cropKey = planByCropKey.has(selectedCropKey) ? selectedCropKey : ALL_CROPS;
   const queryWords = normaliseLabel(query).split(/\s+/).filter(Boolean);
@@ -68,15 +65,7 @@ export function PlanList({ summaries }: { summaries: PlanSummary[] }) {
       header={
         <>
           <SearchInput label={t('plans.list.search')} value={query} onChangeText={setQuery} />
-          {cropOptions.length > 1 && (
-            <ChipGroup
-              isScrollable
-              label={t('common.crop.label')}
-              options={[{ value: ALL_CROPS, label: t('common.all') }, ...cropOptions]}
-              value={cropKey}
-              onChange={setSelectedCropKey}
-            />
-          )}
+          <CropFilter crops={[...planByCropKey.values()]} value={cropKey} onChange={setSelectedCropKey} />
         </>
       }
       footer={

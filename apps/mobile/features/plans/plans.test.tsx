@@ -43,6 +43,7 @@ describe('a new plan', () => {
 
   it('drops the picked field when the farm changes', async () => {
     const { api } = await renderApp({ records: buildSampleRecords(), path: `/plan-editor?duplicateOfId=${PLAN_ID}` });
+    await selectOption('Field', 'Damland');
     await openDropdown('Field');
     await pressButton('New field');
     await fillInput('Field name', 'Vlei');
@@ -58,6 +59,7 @@ describe('a new plan', () => {
   it('creates one copy when saved again after a failed write', async () => {
     const records = buildBaseCase({ costLine: [buildCostLine()] });
     const { api, keyValueStorage } = await renderApp({ records, path: `/plan-editor?duplicateOfId=${PLAN_ID}` });
+    await selectOption('Field', 'Damland');
     keyValueStorage.failOperation('write');
     await pressButton('Save crop plan');
 
@@ -98,15 +100,25 @@ describe('a new plan', () => {
     expect(screen.getByText('Use this budget for 1 more plan')).toBeOnTheScreen();
   });
 
-  it('duplicates a plan with its budget, and points out the over-planned field', async () => {
-    const { api } = await renderApp({ records: buildBaseCase(), path: `/plan-editor?duplicateOfId=${PLAN_ID}` });
+  it('duplicates a plan with its budget onto a field that the farmer must choose', async () => {
+    const records = buildBaseCase({ field: fields });
+    const { api } = await renderApp({ records, path: `/plan-editor?duplicateOfId=${PLAN_ID}` });
+    expect(screen.getByRole('button', { name: 'Field: Choose' })).toBeOnTheScreen();
 
-    await fillInput('Hectares', '50');
-    expect(screen.getByText('Damland has 100 ha, but this season’s plans for it add up to 150 ha.')).toBeOnTheScreen();
+    await selectOption('Field', 'Rooibult');
     await pressButton('Save crop plan');
 
-    expect(screen.getByTestId('plan-costs')).toHaveTextContent('R900 000.00');
-    expect(api.getRecords('cropPlan')).toMatchObject([{ hectares: 100 }, { hectares: 50 }]);
+    expect(screen.getByTestId('plan-costs')).toHaveTextContent('R720 000.00');
+    expect(api.getRecords('cropPlan')).toMatchObject([{ hectares: 100 }, { hectares: 40 }]);
+  });
+
+  it('points out an over-planned field', async () => {
+    await renderApp({ records: buildBaseCase(), path: '/plan-editor' });
+
+    await selectOption('Field', 'Damland');
+    await fillInput('Hectares', '50');
+
+    expect(screen.getByText('Damland has 100 ha, but this season’s plans for it add up to 150 ha.')).toBeOnTheScreen();
   });
 });
 
@@ -237,6 +249,13 @@ describe('the plan detail', () => {
     expect(screen.getByText('Contracts bring in R840 000.00. The other 400.0 t need a price.')).toBeOnTheScreen();
   });
 
+  it('shows the shortfall and the profit after buy-out of an over-marketed plan', async () => {
+    await renderApp({ records: buildBaseCase({ contract: [buildContract({ tonnes: 650 })] }), path: DETAIL_PATH });
+
+    expect(screen.getByTestId('plan-profit')).toHaveTextContent('R720 000.00');
+    expect(screen.getByText('50.0 t short on contracts Profit after buy-out: R657 000.00')).toBeOnTheScreen();
+  });
+
   it('counts what a delete removes, and offers Undo', async () => {
     const { api } = await renderApp({ records: buildSampleRecords(), path: DETAIL_PATH });
     const getPlan = () => api.getRecords('cropPlan').find(({ id }) => id === PLAN_ID);
@@ -259,6 +278,12 @@ describe('the plan list', () => {
     await fillInput('Search crop, field or farm', 'vaal MAIZE');
 
     expect(screen.getByTestId('plan-card')).toHaveTextContent(/^Yellow maize/);
+  });
+
+  it('names the tonnes by which a plan is over-marketed', async () => {
+    await renderApp({ records: buildBaseCase({ contract: [buildContract({ tonnes: 650 })] }), path: '/plans' });
+
+    expect(screen.getByTestId('plan-card')).toHaveTextContent(/108%Over-marketed by 50\.0 t$/);
   });
 
   it('filters by crop', async () => {

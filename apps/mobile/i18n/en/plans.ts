@@ -7,6 +7,7 @@ export const plans = {
     views: { list: 'List', summary: 'Summary' },
     share: 'Share a report',
     search: 'Search crop, field or farm',
+    overMarketed: 'Over-marketed by {{tonnes}}',
     emptyTitle: 'No crop plans yet',
     emptyMessage: 'Plan a crop on a field to see what it will cost and earn.',
     noResultsTitle: 'No plans match',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Button } from '@/components/button';
 import { CheckboxRow, toggleValue } from '@/components/checkbox-row';
 import { BottomSheet } from '@/components/overlays/bottom-sheet';
@@ -44,6 +45,7 @@ export function FieldChecklistSheet({ fieldUses, selectedIds, onChange, onClose 
         {unplannedUses.length > 0 &&
           unplannedUses.length < fieldUses.length &&
           renderGroupRow(t('plans.editor.unplannedFields'), unplannedUses)}
+        <Divider bold style={styles.divider} />
         {fieldUses.map(({ field, plans, plannedHectares }) => (
           <CheckboxRow
             key={field.id}
@@ -67,4 +69,5 @@ export function FieldChecklistSheet({ fieldUses, selectedIds, onChange, onClose 
 
 const styles = StyleSheet.create({
   rows: { marginHorizontal: -spacing.lg },
+  divider: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

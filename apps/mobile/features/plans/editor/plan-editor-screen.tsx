@@ -47,7 +47,11 @@ function PlanForm({ edited, duplicated, presets }: PlanEditorSource & { presets:
 
   const { form, control, saveButtonProps } = useEditorForm({
     schema: createPlanFormSchema(options, schemas, t),
-    defaultValues: getDefaultPlanValues({ ...presets, plan, seasonId: activeSeasonId }, options, formatter),
+    defaultValues: getDefaultPlanValues(
+      { ...presets, plan, isDuplicate: !!duplicated, seasonId: activeSeasonId },
+      options,
+      formatter,
+    ),
     onSave: savePlans,
   });
   const [seasonId, crop, fieldMode, fieldIds] = useWatch({
@@ -63,7 +67,6 @@ function PlanForm({ edited, duplicated, presets }: PlanEditorSource & { presets:
     return t('plans.editor.newSubtitle');
   }
 
-  const siloField = <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />;
   return (
     <FormProvider {...form}>
       <Page title={edited ? t('plans.editor.editTitle') : t('plans.editor.newTitle')} subtitle={getSubtitle()}>
@@ -88,14 +91,9 @@ function PlanForm({ edited, duplicated, presets }: PlanEditorSource & { presets:
           <FieldInputs editedPlanId={edited?.plan.id} />
           <FieldRow>
             <CropField control={control} name="cropIdentity.crop" onChange={() => form.clearErrors('cropIdentity')} />
-            {crop !== 'other' && siloField}
+            <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />
           </FieldRow>
-          {crop === 'other' && (
-            <>
-              <CropLabelField control={control} name="cropIdentity.cropLabel" />
-              {siloField}
-            </>
-          )}
+          {crop === 'other' && <CropLabelField control={control} name="cropIdentity.cropLabel" />}
           <YieldInputs plan={plan} />
           <PriceInput planId={plan?.id} seasons={options.seasons} />
         </PageForm>

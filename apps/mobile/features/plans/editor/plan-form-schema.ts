@@ -85,6 +85,8 @@ export function getDefaultFieldValues(
 interface PlanFormPresets {
   /** The plan to edit or duplicate. */
   plan?: CropPlan;
+  /** A duplicate starts without a field, because the original's hectares are already planned. */
+  isDuplicate?: boolean;
   farmId?: string;
   fieldId?: string;
   seasonId?: string;
@@ -93,7 +95,7 @@ interface PlanFormPresets {
 }
 
 export function getDefaultPlanValues(
-  { plan, ...presets }: PlanFormPresets,
+  { plan, isDuplicate, ...presets }: PlanFormPresets,
   { farms, fields, seasons }: PlanFormOptions,
   formatter: Formatter,
 ): PlanFormValues {
@@ -105,11 +107,13 @@ export function getDefaultPlanValues(
   return {
     farm: { mode: farm ? 'existing' : 'new', id: farm?.id ?? '', name: '' },
     seasonId: seasonId ?? seasons[0]?.id ?? '',
-    field: {
-      ...getDefaultFieldValues(farmFields, formatter, field),
-      ...(plan && { hectares: formatInputValue(plan.hectares) }),
-      ...(plan && !field && { mode: 'new', name: plan.fieldName }),
-    },
+    field: isDuplicate
+      ? getDefaultFieldValues(farmFields, formatter)
+      : {
+          ...getDefaultFieldValues(farmFields, formatter, field),
+          ...(plan && { hectares: formatInputValue(plan.hectares) }),
+          ...(plan && !field && { mode: 'new', name: plan.fieldName }),
+        },
     cropIdentity: { crop: CROPS.find((candidate) => candidate === crop) ?? '', cropLabel: cropLabel ?? '' },
     silo: toSiloReference(plan),
     yields: {
