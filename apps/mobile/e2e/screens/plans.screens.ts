@@ -67,6 +67,15 @@ captureScreens([
       await fillInput(page, t('terms.scenarios.expected'), '6');
     },
   },
+  {
+    name: 'plan-editor-unlink',
+    path: `/plan-editor?planId=${PLAN_ID}`,
+    records,
+    async prepare(page, t) {
+      await selectOption(page, t('common.crop.label'), t('terms.crops.soybeans'));
+      await pressButton(page, t('plans.editor.save', { count: 1 }));
+    },
+  },
   { name: 'plan-budget-itemised', path: planPath, records },
   { name: 'plan-budget-combined', path: `/plan/${SOYBEAN_PLAN_ID}`, records },
   { name: 'plan-budget-extreme', path: planPath, records: extremeRecords },
@@ -102,6 +111,11 @@ captureScreens([
     path: planPath,
     records: buildBaseCase({ cropPlan: [buildCropPlan({ planPrice: null })], contract: [factories.buildContract()] }),
   },
+  {
+    name: 'plan-over-marketed',
+    path: planPath,
+    records: buildBaseCase({ contract: [factories.buildContract({ tonnes: 650 })] }),
+  },
   { name: 'plan-menu', path: planPath, records, prepare: openMenu },
   {
     name: 'plan-delete',
@@ -115,6 +129,16 @@ captureScreens([
   { name: 'plan-missing', path: `/plan/${buildId(1)}`, records },
   { name: 'cost-line-new', path: newLinePath, records: unbudgetedRecords },
   { name: 'cost-line-quantity', path: linePath, records },
+  {
+    name: 'cost-line-errors',
+    path: linePath,
+    records,
+    async prepare(page, t) {
+      await fillInput(page, t('budget.line.fields.qtyPerHa'), '1,250');
+      await selectOption(page, t('budget.pricing.pricedPer'), t('budget.pricing.options.kilogramBag'));
+      await pressButton(page, t('common.save'));
+    },
+  },
   {
     name: 'cost-line-listed-price',
     path: linePath,
@@ -131,7 +155,6 @@ captureScreens([
     path: newLinePath,
     records,
     async prepare(page, t) {
-      await pressButton(page, t('budget.line.moreEntries'));
       await pressByRole(page, 'radio', t('budget.line.entries.interest'));
       await fillInput(page, t('budget.line.fields.annualInterestPercent'), '11,75');
       await fillInput(page, t('budget.line.fields.interestMonthCount'), '9');

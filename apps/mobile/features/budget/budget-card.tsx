@@ -63,7 +63,8 @@ export function BudgetCard({ summary, editor }: { summary: PlanSummary; editor: 
       {hasLines && (
         <ListRow
           isFlush
-          title={t('budget.total', { hectares: formatHectares(plan.hectares) })}
+          title={t('summary.total')}
+          subtitle={`${formatHectares(plan.hectares)} × ${formatRandPerHectare(projection.costPerHa)}`}
           value={formatRand(projection.totalCost)}
           valueVariant="title"
         />

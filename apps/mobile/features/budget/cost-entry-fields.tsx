@@ -1,26 +1,23 @@
-import { useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CostLine, FarmInputPrice } from '@/api/records';
-import { Button } from '@/components/button';
-import { ChoiceField } from '@/components/forms/choice-field';
-import { FieldMessage, FieldRow } from '@/components/forms/field-layout';
-import { CostAmountField } from './cost-amount-field';
+import { ChipGroup } from '@/components/chip';
+import { FieldLayout, FieldMessage, FieldRow } from '@/components/forms/field-layout';
+import { CostAmountField, MIN_AMOUNT_COLUMN_WIDTH } from './cost-amount-field';
 import type { CostLineValues } from './cost-line-schema';
 import { QuantityFields } from './quantity-fields';
 
-const BASIC_ENTRIES: CostLine['entry'][] = ['perHa', 'qtyPrice'];
-const ALL_ENTRIES: CostLine['entry'][] = [...BASIC_ENTRIES, 'perTonne', 'percentOfRevenue', 'interest'];
+const ENTRIES: CostLine['entry'][] = ['perHa', 'qtyPrice', 'perTonne', 'percentOfRevenue', 'interest'];
 
 /** The choice of how a line is calculated, and the inputs of that choice. */
 export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInputPrice[] }) {
   const { t } = useTranslation();
   const { control, getValues, setValue, clearErrors } = useFormContext<CostLineValues>();
-  const entry = useWatch({ control, name: 'entry' });
-  const [showsAllEntries, setShowsAllEntries] = useState(!BASIC_ENTRIES.includes(entry));
-  const entries = showsAllEntries ? ALL_ENTRIES : BASIC_ENTRIES;
+  const { value: entry, onChange: setEntry } = useController({ control, name: 'entry' }).field;
+  const hint = t(`budget.line.hints.${entry}`);
 
   function handleEntryChange(newEntry: CostLine['entry']) {
+    setEntry(newEntry);
     clearErrors();
     const interestLabel = t('budget.line.entries.interest');
     if (getValues('label') === interestLabel && entry === 'interest') setValue('label', '');
@@ -32,29 +29,31 @@ export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInp
 
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="entry"
-        label={t('budget.line.entry')}
-        options={entries.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
-        onChange={handleEntryChange}
-      />
-      {entry === 'perHa' && <CostAmountField name="perHa" unit={t('terms.units.randPerHectare')} isLast />}
-      {entry === 'perTonne' && <CostAmountField name="perTonne" unit={t('terms.units.randPerTonne')} isLast />}
-      {entry === 'percentOfRevenue' && <CostAmountField name="revenuePercent" unit={t('terms.units.percent')} isLast />}
+      <FieldLayout label={t('budget.line.entry')}>
+        <ChipGroup
+          isScrollable
+          label={t('budget.line.entry')}
+          options={ENTRIES.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
+          value={entry}
+          onChange={handleEntryChange}
+        />
+      </FieldLayout>
+      {entry === 'perHa' && <CostAmountField name="perHa" unit={t('terms.units.randPerHectare')} hint={hint} isLast />}
+      {entry === 'qtyPrice' && <QuantityFields inputPrices={inputPrices} />}
+      {entry === 'perTonne' && (
+        <CostAmountField name="perTonne" unit={t('terms.units.randPerTonne')} hint={hint} isLast />
+      )}
+      {entry === 'percentOfRevenue' && (
+        <CostAmountField name="revenuePercent" unit={t('terms.units.percent')} hint={hint} isLast />
+      )}
       {entry === 'interest' && (
-        <FieldRow minColumnWidth={120}>
-          <CostAmountField name="annualInterestPercent" unit={t('terms.units.percent')} />
-          <CostAmountField name="interestMonthCount" isLast />
-        </FieldRow>
-      )}
-      {entry === 'qtyPrice' ? (
-        <QuantityFields inputPrices={inputPrices} />
-      ) : (
-        <FieldMessage hint={t(`budget.line.hints.${entry}`)} />
-      )}
-      {!showsAllEntries && (
-        <Button variant="text" label={t('budget.line.moreEntries')} onPress={() => setShowsAllEntries(true)} />
+        <>
+          <FieldRow minColumnWidth={MIN_AMOUNT_COLUMN_WIDTH}>
+            <CostAmountField name="annualInterestPercent" unit={t('terms.units.percent')} />
+            <CostAmountField name="interestMonthCount" isLast />
+          </FieldRow>
+          <FieldMessage hint={hint} />
+        </>
       )}
     </>
   );

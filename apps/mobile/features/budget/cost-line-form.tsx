@@ -97,7 +97,7 @@ export function CostLineForm({ summary, line, isNew, continuation }: CostLineFor
         {continuation && (
           <View style={styles.secondaryButton}>
             <Button
-              variant="outlined"
+              variant="text"
               label={continuation.label}
               disabled={isBlank}
               onPress={() => saveLine(continuation.onSaved)}

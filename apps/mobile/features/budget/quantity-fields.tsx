@@ -7,7 +7,7 @@ import { FieldMessage, FieldRow } from '@/components/forms/field-layout';
 import { Select } from '@/components/forms/select';
 import { describeUnitPrice, getUnitName, joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
-import { CostAmountField } from './cost-amount-field';
+import { CostAmountField, MIN_AMOUNT_COLUMN_WIDTH } from './cost-amount-field';
 import { OWN_PRICE, type CostLineValues } from './cost-line-schema';
 import { PackSizeField, PricedPerField, UnitField } from './pricing-fields';
 import { toPricingValues } from './pricing-schema';
@@ -55,13 +55,13 @@ export function QuantityFields({ inputPrices }: { inputPrices: readonly FarmInpu
           onChange={selectPriceSource}
         />
       )}
-      <FieldRow>
+      <FieldRow minColumnWidth={MIN_AMOUNT_COLUMN_WIDTH}>
         <CostAmountField name="qtyPerHa" unit={quantityUnit} isLast={linkedPrice !== undefined} />
         {!linkedPrice && <UnitField />}
       </FieldRow>
       {!linkedPrice && (
         <>
-          <FieldRow>
+          <FieldRow minColumnWidth={MIN_AMOUNT_COLUMN_WIDTH}>
             <CostAmountField name="unitPrice" unit={t('terms.units.rand')} isLast />
             <PricedPerField />
           </FieldRow>

@@ -4,9 +4,9 @@ export const budget: Translations['budget'] = {
   mode: 'Soort begroting',
   modes: { combined: 'Een bedrag', itemised: 'Per item' },
   modeInUse: {
-    combined:
-      'Dié plan werk met jou een bedrag van {{amount}} totdat jy hier ’n koste stoor. Jy kan altyd terugskakel.',
-    itemised: 'Dié plan werk met jou items se {{amount}} totdat jy hier ’n bedrag stoor. Jy kan altyd terugskakel.',
+    combined: 'Dié plan werk steeds met jou {{amount}} totdat jy hier ’n koste stoor. Jy kan altyd terugskakel.',
+    itemised:
+      'Dié plan werk steeds met jou items se {{amount}} totdat jy hier ’n bedrag stoor. Jy kan altyd terugskakel.',
   },
   modeChanged: 'Dié plan werk nou met {{amount}}',
   unsavedAmount: 'Jou koste per hektaar is nog nie gestoor nie.',
@@ -41,7 +41,7 @@ export const budget: Translations['budget'] = {
       litre: 'liter',
       tonne: 'ton',
       bag50Kg: '50 kg-sak',
-      kilogramBag: 'sak van … kg',
+      kilogramBag: '… kg-sak',
       kernelBag: 'sak',
       litreContainer: 'houer',
       pack: 'pak',
@@ -60,10 +60,9 @@ export const budget: Translations['budget'] = {
       percentOfRevenue: '% van inkomste',
       interest: 'Rente',
     },
-    moreEntries: 'Per ton, % van inkomste of rente',
     fields: {
       perHa: 'Bedrag per hektaar',
-      qtyPerHa: 'Hoeveelheid per hektaar',
+      qtyPerHa: 'Hoeveelheid per ha',
       unitPrice: 'Eenheidsprys',
       perTonne: 'Bedrag per ton',
       revenuePercent: 'Deel van inkomste',
@@ -73,7 +72,7 @@ export const budget: Translations['budget'] = {
     hints: {
       perHa: 'Sonder BTW. Jy kan dit leeg laat en later invul.',
       qtyPrice: 'Sonder BTW. Jy kan ’n waarde leeg laat en later invul.',
-      perTonne: 'Vir koste wat saam met die oes groei, soos stroop, droog en vervoer.',
+      perTonne: 'Vir koste wat saam met die oes groei, soos stroop, droging en vervoer.',
       percentOfRevenue: 'Vir oesversekering. Word op die verwagte inkomste bereken.',
       interest: 'Vir produksiekrediet. Word op al die ander koste in dié begroting bereken.',
     },
@@ -86,7 +85,7 @@ export const budget: Translations['budget'] = {
     linePreview: 'Dié koste {{amount}}',
     budgetPreview: 'Begroting {{amount}}',
     saveAndNext: 'Stoor en gaan aan',
-    saveAndAdd: 'Stoor en nog een',
+    saveAndAdd: 'Stoor en voeg nog by',
     saved: '{{name}} gestoor',
     delete: 'Skrap koste',
     deleteTitle: 'Skrap {{name}}?',

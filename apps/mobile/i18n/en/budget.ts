@@ -57,7 +57,6 @@ export const budget = {
       percentOfRevenue: '% of revenue',
       interest: 'Interest',
     },
-    moreEntries: 'Per tonne, % of revenue or interest',
     fields: {
       perHa: 'Amount per hectare',
       qtyPerHa: 'Quantity per hectare',
