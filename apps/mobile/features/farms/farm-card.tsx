@@ -23,7 +23,7 @@ export function describeFarm({ farm, fieldUses }: FarmOverview, t: TFunction): s
 export function FarmCard({ overview }: { overview: FarmOverview }) {
   const { t } = useTranslation();
   const { formatHectares, formatMillimetres } = useFormatter();
-  const { farm, overPlannedFieldCount } = overview;
+  const { farm, unplannedHectares, overPlannedFieldCount } = overview;
   return (
     <Card testID="farm-card" onPress={() => router.navigate(`/farm/${farm.id}`)}>
       <ListRow
@@ -37,7 +37,11 @@ export function FarmCard({ overview }: { overview: FarmOverview }) {
       <MetricTiles
         metrics={[
           { label: t('farms.list.planned'), value: formatHectares(overview.plannedHectares), tone: 'primary' },
-          { label: t('farms.list.unplanned'), value: formatHectares(overview.unplannedHectares), tone: 'warning' },
+          {
+            label: t('farms.list.unplanned'),
+            value: formatHectares(unplannedHectares),
+            tone: unplannedHectares.gt(0) ? 'warning' : 'neutral',
+          },
           { label: t('terms.recordTypes.rainfall'), value: formatMillimetres(overview.seasonRainfallMm), tone: 'info' },
         ]}
       />

@@ -1,9 +1,8 @@
-import Big from 'big.js';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Fence from 'lucide-react-native/icons/fence';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import LandPlot from 'lucide-react-native/icons/land-plot';
 import type { RecordEdit, Silo } from '@/api/records';
 import { sumBy } from '@/domain/decimal';
 import type { Formatter } from '@/domain/formatter';
@@ -16,7 +15,7 @@ import { getSiloName } from '@/features/silos/silo-reference';
 import { getCropName, joinDetails } from '@/i18n/labels';
 import type { RootState } from '@/store/root-reducer';
 import { selectContractsBySeason } from '@/store/selectors/contracts';
-import { selectFieldsByFarm, selectRainfallByFarm } from '@/store/selectors/farms';
+import { selectFieldsByFarm, selectUnsortedRainfallByFarm } from '@/store/selectors/farms';
 import type { Tone } from '@/theme/colors';
 
 export interface LabelContext {
@@ -43,7 +42,7 @@ const rainfall: ImportDefinition<ImportedRainfall> = {
   importer: rainfallImporter,
   icon: CloudRain,
   tone: 'info',
-  selectSavedRecords: selectRainfallByFarm,
+  selectSavedRecords: selectUnsortedRainfallByFarm,
   buildEdit: (values, id, farmId) => ({ recordType: 'rainfall', record: { ...values, id, farmId } }),
   describeValues: ({ date, mm, note }, { formatter }) => ({
     title: formatter.formatDate(date),
@@ -55,12 +54,12 @@ const rainfall: ImportDefinition<ImportedRainfall> = {
 
 const fields: ImportDefinition<ImportedField> = {
   importer: fieldImporter,
-  icon: LandPlot,
+  icon: Fence,
   tone: 'primary',
   selectSavedRecords: selectFieldsByFarm,
   buildEdit: (values, id, farmId) => ({ recordType: 'field', record: { ...values, id, farmId } }),
   describeValues: ({ name, hectares }, { formatter }) => ({ title: name, amount: formatter.formatHectares(hectares) }),
-  formatTotal: (records, formatter) => formatter.formatHectares(sumBy(records, ({ hectares }) => Big(hectares))),
+  formatTotal: (records, formatter) => formatter.formatHectares(sumBy(records, ({ hectares }) => hectares)),
 };
 
 const contracts: ImportDefinition<ImportedContract> = {
@@ -86,7 +85,7 @@ const contracts: ImportDefinition<ImportedContract> = {
       getSiloName(contract, silos),
     ),
   }),
-  formatTotal: (records, formatter) => formatter.formatTonnes(sumBy(records, ({ tonnes }) => Big(tonnes))),
+  formatTotal: (records, formatter) => formatter.formatTonnes(sumBy(records, ({ tonnes }) => tonnes)),
 };
 
 export const IMPORT_DEFINITIONS = { rainfall, fields, contracts };

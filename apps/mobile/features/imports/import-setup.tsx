@@ -39,7 +39,7 @@ export function ImportSetup({ kind, createsTarget, onPickFile }: ImportSetupProp
   }
 
   function getColumnHint(column: ValueColumn): string | null {
-    if (column === 'lockedPrice') return t('terms.farmPriceHint');
+    if (column === 'lockedPrice') return t('imports.setup.priceHint');
     return optional.includes(column) ? t('common.optional') : null;
   }
 

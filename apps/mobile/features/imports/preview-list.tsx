@@ -47,7 +47,13 @@ export function PreviewList<Values>({ preview, definition, header }: PreviewList
       header={
         <>
           {header}
-          <ChipGroup label={t('imports.preview.rows')} options={options} value={visibleGroup} onChange={selectGroup} />
+          <ChipGroup
+            isScrollable
+            label={t('imports.preview.rows')}
+            options={options}
+            value={visibleGroup}
+            onChange={selectGroup}
+          />
         </>
       }
       renderItem={({ item, index }) => (

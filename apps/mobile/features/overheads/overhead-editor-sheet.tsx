@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { limits } from '@/api/generated/limits';
 import type { OverheadCost, Season } from '@/api/records';
-import { Chip } from '@/components/chip';
+import { Chip, ChipScrollView } from '@/components/chip';
 import { NumberField } from '@/components/forms/number-field';
 import { SaveButton } from '@/components/forms/save-button';
 import { TextField } from '@/components/forms/text-field';
@@ -21,7 +20,6 @@ import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { useFormatter } from '@/i18n/use-formatter';
 import { selectOverheadById, selectOverheadsBySeason } from '@/store/selectors/season-costs';
 import { selectSeasonById } from '@/store/selectors/seasons';
-import { spacing } from '@/theme/tokens';
 
 const SUGGESTION_KEYS = ['rent', 'salaries', 'instalments', 'insurance', 'electricity'] as const;
 
@@ -91,11 +89,11 @@ function OverheadForm({ season, overhead }: { season: Season; overhead?: Overhea
     >
       <TextField control={control} name="label" label={t('overheads.editor.label')} />
       {!overhead && suggestedLabels.length > 0 && (
-        <View style={styles.suggestions}>
+        <ChipScrollView>
           {suggestedLabels.map((label) => (
             <Chip key={label} label={label} onPress={() => applySuggestion(label)} />
           ))}
-        </View>
+        </ChipScrollView>
       )}
       <NumberField
         control={control}
@@ -109,7 +107,3 @@ function OverheadForm({ season, overhead }: { season: Season; overhead?: Overhea
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -9,7 +9,7 @@ export const farms: Translations['farms'] = {
     heading: 'Kom ons begin by jou plaas',
     message: 'Die naam is al wat jy nou nodig het. Lande, gewasse en reënval kan later kom.',
     continue: 'Gaan voort',
-    skip: 'Slaan eers oor',
+    skip: 'Slaan oor',
   },
   list: {
     add: 'Voeg plaas by',

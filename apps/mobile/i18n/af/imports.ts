@@ -53,7 +53,7 @@ export const imports: Translations['imports'] = {
   columns: {
     farm: { name: 'Plaas' },
     season: { name: 'Seisoen' },
-    date: { name: 'Datum', example: '2025-10-25' },
+    date: { name: 'Datum', example: '2025/10/25' },
     mm: { name: 'Reën (mm)', example: '12,5' },
     note: { name: 'Nota', example: 'Sagte reën' },
     name: { name: 'Land', example: 'Land 1' },
@@ -69,6 +69,7 @@ export const imports: Translations['imports'] = {
   setup: {
     columns: 'Kolomme in jou sigblad',
     example: 'Voorbeeld',
+    priceHint: 'Ná silo-aftrekkings, sonder BTW',
     saveAs:
       'Stoor jou sigblad as “CSV UTF-8”, tot {{megabytes}} MB en {{rows}} rye. Opskrifte kan Afrikaans of Engels wees, in enige volgorde.',
     chooseFile: 'Kies ’n lêer',
@@ -81,7 +82,7 @@ export const imports: Translations['imports'] = {
   progress: 'Jou rye word nagegaan',
   fileErrors: {
     title: 'Dié lêer kan nie ingevoer word nie',
-    showColumns: 'Sien die sjabloon',
+    showColumns: 'Wys die sjabloon',
     tooLarge: 'Dit is groter as {{megabytes}} MB. Verdeel dit in kleiner CSV-lêers en voer hulle een vir een in.',
     tooManyRows: 'Dit het meer as {{rows}} rye. Verdeel dit in kleiner lêers en voer hulle een vir een in.',
     workbook:

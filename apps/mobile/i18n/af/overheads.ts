@@ -22,7 +22,7 @@ export const overheads: Translations['overheads'] = {
     editTitle: 'Wysig oorhoofse koste',
     label: 'Waarvoor is dit?',
     amount: 'Bedrag vir die seisoen',
-    amountHint: 'Die hele seisoen se bedrag vir al jou plase, sonder BTW.',
+    amountHint: 'Vir al jou plase, sonder BTW.',
     saved: 'Oorhoofse koste gestoor',
     delete: 'Skrap oorhoofse koste',
     deleteTitle: 'Skrap {{label}}?',

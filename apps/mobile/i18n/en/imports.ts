@@ -48,7 +48,7 @@ export const imports = {
   columns: {
     farm: { name: 'Farm' },
     season: { name: 'Season' },
-    date: { name: 'Date', example: '2025-10-25' },
+    date: { name: 'Date', example: '2025/10/25' },
     mm: { name: 'Rain (mm)', example: '12.5' },
     note: { name: 'Note', example: 'Soft rain' },
     name: { name: 'Field', example: 'Land 1' },
@@ -64,6 +64,7 @@ export const imports = {
   setup: {
     columns: 'Columns in your sheet',
     example: 'Example',
+    priceHint: 'After silo deductions, excluding VAT',
     saveAs:
       'Save your sheet as “CSV UTF-8”, up to {{megabytes}} MB and {{rows}} rows. Headings can be English or Afrikaans, in any order.',
     chooseFile: 'Choose a file',

@@ -20,7 +20,7 @@ export const overheads = {
     editTitle: 'Edit overhead',
     label: 'What is it for?',
     amount: 'Amount for the season',
-    amountHint: 'The whole season’s amount for all your farms, excluding VAT.',
+    amountHint: 'For all your farms, excluding VAT.',
     saved: 'Overhead saved',
     delete: 'Delete overhead',
     deleteTitle: 'Delete {{label}}?',
