@@ -55,9 +55,9 @@ async function changeCrop(page: Page, t: TFunction, field: string, oldCrop: Crop
   await page.getByRole('radio', { name: t(`terms.crops.${newCrop}`) }).click();
 }
 
-function fillMaizeYield(page: Page, t: TFunction) {
+function fillMaizeYield(page: Page, t: TFunction, yieldText = '5.5') {
   const names = { label: t('reuse.cropChanges.yield'), crop: t('terms.crops.maize-white') };
-  return fillInput(page, t('reuse.cropChanges.inputLabel', names), '5.5');
+  return fillInput(page, t('reuse.cropChanges.inputLabel', names), yieldText);
 }
 
 async function fillSeasonFigures(page: Page, t: TFunction) {
@@ -68,6 +68,7 @@ async function fillSeasonFigures(page: Page, t: TFunction) {
 
 captureScreens([
   { name: 'copy-budget-from', path: `/copy-budget?planId=${SUNFLOWER_PLAN_ID}&direction=from`, records },
+  { name: 'copy-budget-no-source', path: `/copy-budget?planId=${PLAN_ID}&direction=from`, records: buildBaseCase() },
   { name: 'copy-budget-empty', path: ontoPath, records: buildBaseCase() },
   {
     name: 'copy-budget-onto',
@@ -84,7 +85,16 @@ captureScreens([
       await pressButton(page, t('reuse.copyBudget.copyOnto', { count: 3 }));
     },
   },
-  { name: 'change-crop-plans', path: '/change-crop-plans', records, prepare: fillMaizeYield },
+  { name: 'change-crop-plans', path: '/change-crop-plans', records, prepare: (page, t) => fillMaizeYield(page, t) },
+  {
+    name: 'change-crop-plans-error',
+    path: '/change-crop-plans?cropKey=maize-white',
+    records,
+    async prepare(page, t) {
+      await fillMaizeYield(page, t, '30');
+      await pressButton(page, t('reuse.preview'));
+    },
+  },
   { name: 'start-season-empty', path: '/start-season', records: {} },
   { name: 'start-season-extreme', path: '/start-season', records: extremeRecords },
   {
@@ -126,5 +136,11 @@ captureScreens([
     path: `/input-price-editor?inputPriceId=${INPUT_PRICE_ID}`,
     records,
     prepare: (page, t) => fillInput(page, t('inputPrices.editor.price'), '25'),
+  },
+  {
+    name: 'input-price-delete',
+    path: `/input-price-editor?inputPriceId=${INPUT_PRICE_ID}`,
+    records,
+    prepare: (page, t) => pressButton(page, t('inputPrices.editor.delete')),
   },
 ]);

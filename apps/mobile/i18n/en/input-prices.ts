@@ -11,7 +11,7 @@ export const inputPrices = {
   },
   unused: 'In no budget yet',
   usageHint: 'To use a price, add a “Quantity × price” cost to a budget and pick it under “Price from”.',
-  emptyTitle: 'One price for every plan',
+  emptyTitle: 'One price for all your plans',
   emptyMessage: 'List diesel, fertiliser and seed once. When a price moves, change it here and your budgets follow.',
   noSeasonMessage: 'Input prices are kept per season. Add a season first.',
   editor: {

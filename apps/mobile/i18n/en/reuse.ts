@@ -23,7 +23,7 @@ export const reuse = {
     copyOnto_one: 'Copy onto {{count}} plan',
     copyOnto_other: 'Copy onto {{count}} plans',
     confirmTitle_one: 'Copy this budget?',
-    confirmTitle_other: 'Copy this budget onto {{count}} plans?',
+    confirmTitle_other: 'Copy onto {{count}} plans?',
     replacedTitle_one: 'Replaces {{count}} budget',
     replacedTitle_other: 'Replaces {{count}} budgets',
     otherCrop_one: 'This is a budget for {{crop}}, and {{count}} plan has another crop.',
