@@ -105,7 +105,13 @@ export function ChipGroup<Value extends string>({
       ))}
     </View>
   );
-  return isScrollable ? <ChipScrollView ref={scrollViewRef}>{group}</ChipScrollView> : group;
+  if (!isScrollable) return group;
+  // The key centres the selected chip again after the window is resized.
+  return (
+    <ChipScrollView key={windowWidth} ref={scrollViewRef}>
+      {group}
+    </ChipScrollView>
+  );
 }
 
 /** A row of chips inside a page's padding that scrolls sideways to the screen's edges. */

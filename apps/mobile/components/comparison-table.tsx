@@ -6,6 +6,7 @@ import { useAppTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { Amount } from './amount';
 import { Text } from './text';
+import { useIsTextLarge } from './use-is-text-large';
 
 export interface ComparisonRow {
   label: string;
@@ -35,6 +36,8 @@ export function buildProfitRow(
 export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isStacked = useIsTextLarge();
+  const cellStyle = [styles.cell, isStacked && styles.stackedCell];
   const header: ComparisonRow = {
     label: '',
     currentValue: t('common.comparison.current'),
@@ -46,18 +49,23 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
         <View
           key={row.label}
           accessible
-          style={[styles.row, index > 0 && styles.divided, { borderColor: colors.outlineVariant }]}
+          style={[
+            styles.row,
+            isStacked && styles.stackedRow,
+            index > 0 && styles.divided,
+            { borderColor: colors.outlineVariant },
+          ]}
         >
-          <Text variant="bodySmall" color="onSurfaceVariant" style={styles.label}>
+          <Text variant="bodySmall" color="onSurfaceVariant" style={isStacked ? styles.stackedLabel : styles.label}>
             {row.label}
           </Text>
-          <View style={styles.cell}>
+          <View style={cellStyle}>
             <Amount variant="label" align="right" color={row.isCurrentLoss ? 'error' : 'onSurface'}>
               {row.currentValue}
             </Amount>
           </View>
           <View
-            style={[styles.cell, { backgroundColor: row.isNewLoss ? colors.errorContainer : colors.primaryContainer }]}
+            style={[cellStyle, { backgroundColor: row.isNewLoss ? colors.errorContainer : colors.primaryContainer }]}
           >
             <Amount variant="label" align="right" color={row.isNewLoss ? 'onErrorContainer' : 'onPrimaryContainer'}>
               {row.newValue}
@@ -74,4 +82,7 @@ const styles = StyleSheet.create({
   divided: { borderTopWidth: 1 },
   label: { width: '30%', alignSelf: 'center', paddingVertical: spacing.xs },
   cell: { width: '35%', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  stackedRow: { flexWrap: 'wrap', paddingBottom: spacing.sm },
+  stackedLabel: { width: '100%', paddingVertical: spacing.xs },
+  stackedCell: { flexGrow: 1, paddingVertical: spacing.xs, borderRadius: spacing.sm },
 });

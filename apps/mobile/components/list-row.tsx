@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useAppTheme } from '@/theme/theme';
-import { MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
+import { COMPACT_WINDOW_WIDTH, MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
 import { Amount } from './amount';
 import { getMinTitleWidth } from './get-min-title-width';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
   title: string;
@@ -47,14 +48,16 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const defaultValueVariant = leading && width < COMPACT_WINDOW_WIDTH ? 'label' : 'bodyStrong';
   const style = [styles.row, !isFlush && styles.padded];
   const content = (
     <>
       {leading}
       <View style={styles.columns}>
         <View style={[styles.titles, { flexBasis: getMinTitleWidth(title, 'bodyStrong') * fontScale }]}>
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={isTextLarge ? 3 : 2}>
             {title}
           </Text>
           {!!subtitle && (
@@ -66,7 +69,7 @@ export function ListRow({
         {badge}
         {value !== undefined && (
           <View style={styles.values}>
-            <Amount variant={valueVariant} color={valueColor} align="right">
+            <Amount variant={valueVariant ?? defaultValueVariant} color={valueColor} align="right">
               {value}
             </Amount>
             {valueCaption !== undefined && (
@@ -78,7 +81,7 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {hasChevron && <ChevronRight size={18} color={colors.onSurfaceVariant} />}
+      {hasChevron && !isTextLarge && <ChevronRight size={18} color={colors.onSurfaceVariant} />}
     </>
   );
 

@@ -15,6 +15,8 @@ export interface Metric {
 
 const TILE_GAP = 6;
 const MIN_FONT_SIZE = 11;
+/** A label usually fits two lines at this fraction of its one-line width. */
+const TWO_LINE_WIDTH_RATIO = 0.6;
 /** The padding of the page and a card, and the card's border, on both sides. */
 const ROW_INSET = 2 * (spacing.screenPadding + spacing.lg + 1);
 const TILE_SIZES = [
@@ -25,7 +27,8 @@ const TILE_SIZES = [
 function estimateTileWidths(metrics: Metric[], valueFontSize: number, padding: number, fontScale: number): number[] {
   return metrics.map(({ label, value }) => {
     const wordWidths = label.split(' ').map((word) => estimateTextWidth(word, MIN_FONT_SIZE * fontScale));
-    return Math.max(estimateTextWidth(value, valueFontSize * fontScale), ...wordWidths) + 2 * padding;
+    const twoLineWidth = estimateTextWidth(label, MIN_FONT_SIZE * fontScale) * TWO_LINE_WIDTH_RATIO;
+    return Math.max(estimateTextWidth(value, valueFontSize * fontScale), twoLineWidth, ...wordWidths) + 2 * padding;
   });
 }
 

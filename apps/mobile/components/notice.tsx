@@ -38,7 +38,7 @@ export function Notice({ tone, message, title, icon, onPress, testID }: NoticePr
       <Icon size={19} color={colors[content]} />
       <View style={styles.texts}>
         {title !== undefined && (
-          <Text variant="bodyStrong" color={content} numberOfLines={2}>
+          <Text variant="bodyStrong" color={content} numberOfLines={3}>
             {title}
           </Text>
         )}

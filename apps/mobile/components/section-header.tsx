@@ -46,5 +46,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   title: { flexGrow: 1, maxWidth: '100%' },
-  action: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 7, borderRadius: radius.full },
+  action: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 7,
+    borderRadius: radius.full,
+  },
 });

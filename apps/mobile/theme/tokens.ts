@@ -7,6 +7,9 @@ export const durationMs = { press: 110, transition: 200 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const CONTROL_HEIGHT = 52;
 
+/** A narrower window gets a component's compact layout. */
+export const COMPACT_WINDOW_WIDTH = 360;
+
 /** Limits the system text size in headers and bars, which do not scroll and must leave room for content. */
 export const MAX_FIXED_TEXT_SCALE = 1.3;
 

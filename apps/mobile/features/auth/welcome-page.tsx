@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LandscapeIllustration } from '@/components/landscape-illustration';
 import { Text } from '@/components/text';
 import { useAppTheme } from '@/theme/theme';
-import { CONTROL_HEIGHT, spacing } from '@/theme/tokens';
+import { COMPACT_WINDOW_WIDTH, CONTROL_HEIGHT, spacing } from '@/theme/tokens';
 
 interface WelcomePageProps {
   title: string;
@@ -15,8 +15,6 @@ interface WelcomePageProps {
   children: ReactNode;
 }
 
-/** On a narrower phone the illustration is cropped, so that the main action shows without scrolling. */
-const COMPACT_WINDOW_WIDTH = 360;
 /** Keeps the control that follows the focused input above the keyboard too. */
 const KEYBOARD_OFFSET = CONTROL_HEIGHT + 2 * spacing.xl;
 const MAX_TITLE_WIDTH = 280;
@@ -69,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenPadding,
     paddingTop: spacing.md,
   },
+  // The main action then shows without scrolling.
   croppedIllustration: { aspectRatio: 390 / 140, overflow: 'hidden' },
   content: { gap: spacing.md, padding: spacing.screenPadding },
   introduction: { gap: 6 },

@@ -30,6 +30,7 @@ export function SeasonCard({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate, formatDecimal, formatHectares } = useFormatter();
+  const formatUnbrokenDate = (date: string) => formatDate(date).replace(/ /g, '\u00a0');
   const { saveRecordsInBackground, buildSettingsEdit } = useRecordActions();
   const plans = useScreenSelector((state) => selectPlansBySeason(state, id));
   const contractCount = useScreenSelector((state) => selectContractsBySeason(state, id).length);
@@ -41,7 +42,10 @@ export function SeasonCard({
         <ListRow
           leading={isActive ? <IconTile icon={CalendarCheck} /> : <IconTile icon={CalendarRange} tone="neutral" />}
           title={label}
-          subtitle={t('seasons.dateRange', { startDate: formatDate(startDate), endDate: formatDate(endDate) })}
+          subtitle={t('seasons.dateRange', {
+            startDate: formatUnbrokenDate(startDate),
+            endDate: formatUnbrokenDate(endDate),
+          })}
           aria-label={t('seasons.edit', { label })}
           trailing={<Pencil size={18} color={colors.onSurfaceVariant} />}
           onPress={() => router.navigate({ pathname: '/season-editor', params: { seasonId: id } })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { joinDetails } from '@/i18n/labels';
 import { useAppTheme } from '@/theme/theme';
 import { MAX_FIXED_TEXT_SCALE, spacing } from '@/theme/tokens';
@@ -16,6 +17,7 @@ export function SyncIndicator({ prefix }: { prefix?: string }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const { status, label, inlineLabel, icon: Icon } = useSyncStatus();
   const needsAttention = status === 'needsAttention';
   const color = needsAttention ? 'onWarningContainer' : 'onSurfaceVariant';
@@ -30,9 +32,11 @@ export function SyncIndicator({ prefix }: { prefix?: string }) {
       hitSlop={{ top: spacing.xl, bottom: spacing.sm }}
       style={styles.indicator}
     >
-      <View>
-        <Icon size={15} color={colors[color]} />
-      </View>
+      {!isTextLarge && (
+        <View>
+          <Icon size={15} color={colors[color]} />
+        </View>
+      )}
       <Text
         variant={needsAttention ? 'label' : 'bodySmall'}
         color={color}

@@ -15,7 +15,7 @@ export const sync: Translations['sync'] = {
     needsAttention: 'kort aandag',
   },
   summary: {
-    synced: { title: 'Alles is gesinchroniseer', message: 'Jou rekords is op hierdie foon en veilig in jou rekening.' },
+    synced: { title: 'Alles is bygewerk', message: 'Jou rekords is op hierdie foon en veilig in jou rekening.' },
     syncing: { title: 'Sinchroniseer tans', message: 'Jy kan intussen aanhou werk.' },
     offline: { title: 'Jy werk vanlyn', message: 'Wat jy stoor, bly op hierdie foon en sinchroniseer later vanself.' },
     needsAttention: {
