@@ -29,6 +29,7 @@ captureScreens([
   { name: 'rainfall-extreme', path, records: extremeRecords },
   { name: 'rainfall-editor', path: '/rainfall-editor', records },
   { name: 'rainfall-editor-no-farm', path: '/rainfall-editor', records: {} },
+  { name: 'rainfall-editor-missing', path: `/rainfall-editor?rainfallId=${buildId(702)}`, records },
   {
     name: 'rainfall-editor-over-limit',
     path: `/rainfall-editor?rainfallId=${OVER_LIMIT_ID}`,

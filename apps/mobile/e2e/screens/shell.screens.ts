@@ -1,6 +1,6 @@
 import { FARM_ID } from '@/test/factories';
 import { buildSampleRecords } from '@/test/sample-records';
-import { fillInput, pressButton } from '../support/actions';
+import { fillInput, openDropdown, pressButton } from '../support/actions';
 import { captureScreens } from '../support/capture-screens';
 
 const records = buildSampleRecords();
@@ -9,6 +9,24 @@ const formPath = `/field-editor?farmId=${FARM_ID}`;
 captureScreens([
   { name: 'shell-add', path: '/', records, prepare: (page, t) => pressButton(page, t('common.tabs.add')) },
   { name: 'shell-not-found', path: '/unknown-route', records },
+  {
+    name: 'shell-storage-error',
+    path: '/',
+    setUp: (page) =>
+      page.addInitScript(() => {
+        const { getItem } = Storage.prototype;
+        Storage.prototype.getItem = function (key) {
+          if (key === 'active-user-id') throw new Error('Read failed');
+          return getItem.call(this, key);
+        };
+      }),
+  },
+  {
+    name: 'shell-select-menu',
+    path: '/plan-editor',
+    records,
+    openMenu: (page, t) => openDropdown(page, t('common.crop.label')),
+  },
   {
     name: 'shell-form-errors',
     path: formPath,
