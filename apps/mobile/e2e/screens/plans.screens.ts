@@ -134,8 +134,8 @@ captureScreens([
     path: linePath,
     records,
     async prepare(page, t) {
-      await fillInput(page, t('budget.line.fields.qtyPerHa'), '1,250');
       await selectOption(page, t('budget.pricing.pricedPer'), t('budget.pricing.options.kilogramBag'));
+      await fillInput(page, t('budget.line.fields.qtyPerHa'), '1,250');
       await pressButton(page, t('common.save'));
     },
   },

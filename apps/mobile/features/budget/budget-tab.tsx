@@ -13,7 +13,7 @@ import { parseValidDecimal } from '@/domain/decimal-input';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { calculateProjection } from '@/domain/projection';
 import { useFormatter } from '@/i18n/use-formatter';
-import { spacing } from '@/theme/tokens';
+import { MAX_FIXED_TEXT_SCALE, spacing } from '@/theme/tokens';
 import { BudgetCard } from './budget-card';
 import { CopyOntoNotice } from './budget-copy-actions';
 import { openCostLineEditor } from './budget-routes';
@@ -73,7 +73,7 @@ function FooterRow({ label, value, children }: { label: string; value: string; c
   return (
     <View style={styles.footerRow}>
       <View accessible style={styles.figure}>
-        <Text variant="caption" color="onSurfaceVariant">
+        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           {label}
         </Text>
         <Amount variant="titleLarge" testID="budget-footer-amount">

@@ -1,8 +1,8 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CostLine, FarmInputPrice } from '@/api/records';
-import { ChipGroup } from '@/components/chip';
-import { FieldLayout, FieldMessage, FieldRow } from '@/components/forms/field-layout';
+import { ChoiceField } from '@/components/forms/choice-field';
+import { FieldMessage, FieldRow } from '@/components/forms/field-layout';
 import { CostAmountField, MIN_AMOUNT_COLUMN_WIDTH } from './cost-amount-field';
 import type { CostLineValues } from './cost-line-schema';
 import { QuantityFields } from './quantity-fields';
@@ -13,11 +13,10 @@ const ENTRIES: CostLine['entry'][] = ['perHa', 'qtyPrice', 'perTonne', 'percentO
 export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInputPrice[] }) {
   const { t } = useTranslation();
   const { control, getValues, setValue, clearErrors } = useFormContext<CostLineValues>();
-  const { value: entry, onChange: setEntry } = useController({ control, name: 'entry' }).field;
+  const entry = useWatch({ control, name: 'entry' });
   const hint = t(`budget.line.hints.${entry}`);
 
   function handleEntryChange(newEntry: CostLine['entry']) {
-    setEntry(newEntry);
     clearErrors();
     const interestLabel = t('budget.line.entries.interest');
     if (getValues('label') === interestLabel && entry === 'interest') setValue('label', '');
@@ -29,15 +28,13 @@ export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInp
 
   return (
     <>
-      <FieldLayout label={t('budget.line.entry')}>
-        <ChipGroup
-          isScrollable
-          label={t('budget.line.entry')}
-          options={ENTRIES.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
-          value={entry}
-          onChange={handleEntryChange}
-        />
-      </FieldLayout>
+      <ChoiceField
+        control={control}
+        name="entry"
+        label={t('budget.line.entry')}
+        options={ENTRIES.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
+        onChange={handleEntryChange}
+      />
       {entry === 'perHa' && <CostAmountField name="perHa" unit={t('terms.units.randPerHectare')} hint={hint} isLast />}
       {entry === 'qtyPrice' && <QuantityFields inputPrices={inputPrices} />}
       {entry === 'perTonne' && (

@@ -5,6 +5,7 @@ import { Amount } from '@/components/amount';
 import { estimateTextWidth } from '@/components/estimate-text-width';
 import { CropTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import type { CropIdentity } from '@/domain/crop';
 import { getCropName } from '@/i18n/labels';
 import type { ColorName } from '@/theme/colors';
@@ -34,6 +35,7 @@ function getValueStyle(value: string, fontScale: number): ViewStyle {
 export function CropRow({ crop, subtitle, value, valueColor, children }: CropRowProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
       <CropTile crop={crop.crop} />
@@ -44,7 +46,7 @@ export function CropRow({ crop, subtitle, value, valueColor, children }: CropRow
           </Text>
           {value !== undefined && (
             <View style={getValueStyle(value, fontScale)}>
-              <Amount color={valueColor} align="right">
+              <Amount color={valueColor} align={isTextLarge ? 'left' : 'right'}>
                 {value}
               </Amount>
             </View>

@@ -5,6 +5,7 @@ import { Notice } from '@/components/notice';
 import { MissingRecordPage } from '@/components/page/missing-record';
 import { Page } from '@/components/page/page';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { BudgetTab } from '@/features/budget/budget-tab';
 import { useBudgetEditor } from '@/features/budget/use-budget-editor';
@@ -42,6 +43,9 @@ function PlanDetail({ summary, tab }: { summary: PlanSummary; tab: PlanTab }) {
   const budgetEditor = useBudgetEditor(summary);
   // On a small phone, the figures and the keyboard together leave no space for the input.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Stacked figures would leave too little of the page below the header band, so they scroll with the page.
+  const isStacked = useIsTextLarge();
+  const figures = <PlanFigures projection={projection} isStacked={isStacked} />;
   const isAmountVisible = tab === 'budget' && budgetEditor.mode === 'combined';
 
   function showAmount() {
@@ -57,7 +61,7 @@ function PlanDetail({ summary, tab }: { summary: PlanSummary; tab: PlanTab }) {
       actions={<PlanMenu summary={summary} onDelete={budgetEditor.closeEditor} />}
       headerContent={
         <>
-          {tab === 'budget' && !isKeyboardVisible && <PlanFigures projection={projection} />}
+          {tab === 'budget' && !isKeyboardVisible && !isStacked && figures}
           <SegmentedControl
             label={t('plans.detail.sections')}
             options={TABS.map((value) => ({ value, label: t(`plans.detail.tabs.${value}`) }))}
@@ -71,7 +75,16 @@ function PlanDetail({ summary, tab }: { summary: PlanSummary; tab: PlanTab }) {
       }
     >
       {tab === 'budget' && (
-        <BudgetTab summary={summary} editor={budgetEditor} header={<RevenueNotice summary={summary} />}>
+        <BudgetTab
+          summary={summary}
+          editor={budgetEditor}
+          header={
+            <>
+              {isStacked && figures}
+              <RevenueNotice summary={summary} />
+            </>
+          }
+        >
           <PlanFacts summary={summary} />
         </BudgetTab>
       )}

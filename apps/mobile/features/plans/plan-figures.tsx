@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Amount } from '@/components/amount';
+import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import type { Projection } from '@/domain/projection';
 import { describeMissingInput } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppTheme } from '@/theme/theme';
-import { MAX_FIXED_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 
 interface FigureProps {
   label: string;
@@ -14,28 +15,27 @@ interface FigureProps {
   caption: string;
   isLoss?: boolean;
   testID: string;
+  style: StyleProp<ViewStyle>;
 }
 
-function Figure({ label, value, caption, isLoss, testID }: FigureProps) {
-  const { colors } = useAppTheme();
+function Figure({ label, value, caption, isLoss, testID, style }: FigureProps) {
   return (
-    <View accessible style={[styles.figure, { backgroundColor: colors.surface }]}>
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
-        {label}
-      </Text>
+    <View accessible style={style}>
+      <Text variant="caption">{label}</Text>
       <Amount variant="title" color={isLoss ? 'error' : 'onSurface'} testID={testID}>
         {value}
       </Amount>
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} color="onSurfaceVariant" numberOfLines={2}>
+      <Text variant="caption" color="onSurfaceVariant">
         {caption}
       </Text>
     </View>
   );
 }
 
-/** The plan's profit and costs, for the header band. */
-export function PlanFigures({ projection }: { projection: Projection }) {
+/** The plan's profit and costs: two tiles for the header band, or with `isStacked` one card for the page. */
+export function PlanFigures({ projection, isStacked }: { projection: Projection; isStacked: boolean }) {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const { formatRand, formatRandPerHectare } = useFormatter();
   const [missingInput] = projection.missingInputs;
 
@@ -45,14 +45,16 @@ export function PlanFigures({ projection }: { projection: Projection }) {
     return missingInput.kind === 'costLineValues' ? t('budget.incomplete') : describeMissingInput(missingInput, t);
   }
 
-  return (
-    <View style={styles.row}>
+  const style = !isStacked && [styles.tile, { backgroundColor: colors.surface }];
+  const figures = (
+    <>
       <Figure
         label={t('terms.figures.projectedProfit')}
         value={formatRand(projection.profit)}
         caption={getProfitCaption()}
         isLoss={projection.profit?.lt(0)}
         testID="plan-profit"
+        style={style}
       />
       <Figure
         label={t('terms.figures.directCosts')}
@@ -61,12 +63,14 @@ export function PlanFigures({ projection }: { projection: Projection }) {
           projection.isBudgetComplete ? formatRandPerHectare(projection.costPerHa) : t('plans.detail.costsSoFar')
         }
         testID="plan-costs"
+        style={style}
       />
-    </View>
+    </>
   );
+  return isStacked ? <Card>{figures}</Card> : <View style={styles.row}>{figures}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  figure: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.tile },
+  tile: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.tile },
 });

@@ -3,7 +3,7 @@ import { Animated, StyleSheet, useWindowDimensions, View, type StyleProp, type V
 import { estimateTextWidth } from '@/components/estimate-text-width';
 import { Text, type TextProps } from '@/components/text';
 import { useAppTheme } from '@/theme/theme';
-import { spacing, typography } from '@/theme/tokens';
+import { typography } from '@/theme/tokens';
 
 interface ScrollableTableProps {
   columnCount: number;
@@ -13,24 +13,27 @@ interface ScrollableTableProps {
   children: ReactNode;
 }
 
+const CELL_PADDING = 3;
 const FULL_FONT_SIZE = typography.label.fontSize;
 const FONT_SIZES = [FULL_FONT_SIZE, 12, 11, 10];
+/** Above the smallest size, so that a table overflows by more than a last digit, which could go unnoticed. */
+const SCROLLING_FONT_SIZE = 11;
 
 const ScrollOffsetContext = createContext(new Animated.Value(0));
 const FontSizeContext = createContext<number>(FULL_FONT_SIZE);
 
-/** Gives all cells the largest font size at which the columns fit. When none fits, it scrolls sideways at full size. */
+/** Gives all cells the largest font size at which the columns fit. When none fits, it scrolls sideways. */
 export function ScrollableTable({ columnCount, cellTexts, reservedWidth, children }: ScrollableTableProps) {
   const { fontScale } = useWindowDimensions();
   const [scrollOffset] = useState(() => new Animated.Value(0));
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
 
   function getTableWidth(fontSize: number): number {
     const textWidth = Math.max(...cellTexts.map((text) => estimateTextWidth(text, fontSize * fontScale)));
-    return columnCount * (textWidth + spacing.xs) + reservedWidth;
+    return columnCount * (textWidth + CELL_PADDING) + reservedWidth;
   }
 
-  const fontSize = FONT_SIZES.find((size) => getTableWidth(size) <= viewportWidth) ?? FULL_FONT_SIZE;
+  const fontSize = FONT_SIZES.find((size) => getTableWidth(size) <= viewportWidth) ?? SCROLLING_FONT_SIZE;
   return (
     <Animated.ScrollView
       horizontal

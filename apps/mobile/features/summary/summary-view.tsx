@@ -138,6 +138,12 @@ function PlanComparison({ activeSeasonId }: { activeSeasonId: string }) {
 }
 
 const styles = StyleSheet.create({
-  matrixFooter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  note: { flexGrow: 1, flexBasis: '35%' },
+  matrixFooter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  note: { flexGrow: 1, flexBasis: '50%' },
 });

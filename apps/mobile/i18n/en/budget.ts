@@ -38,7 +38,7 @@ export const budget = {
       litre: 'litre',
       tonne: 'tonne',
       bag50Kg: '50 kg bag',
-      kilogramBag: 'bag of … kg',
+      kilogramBag: 'other bag',
       kernelBag: 'bag',
       litreContainer: 'container',
       pack: 'pack',
