@@ -10,14 +10,12 @@ import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { CropTile } from '@/components/icon-tile';
-import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import type { CommodityQuotes } from '@/domain/marketing';
 import { findHarvestQuote } from '@/domain/quote';
-import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
 import { spacing } from '@/theme/tokens';
-import { DelayedBadge } from './delayed-badge';
+import { QuoteRow } from './quote-row';
 
 /** A collapsed card shows this many of the nearest months, and the harvest month. */
 const COLLAPSED_MONTH_COUNT = 3;
@@ -36,18 +34,19 @@ export function CommodityCard({ group, season }: { group: CommodityQuotes; seaso
     <Card testID="commodity-card" style={styles.card}>
       <View style={styles.header}>
         <CropTile crop={commodity} />
-        <Text role="heading" variant="title" style={styles.title}>
-          {t(`terms.crops.${commodity}`)}
-        </Text>
-        {isPlanned && <Badge label={t('market.quotes.planned')} />}
+        <View style={styles.title}>
+          <Text role="heading" variant="title">
+            {t(`terms.crops.${commodity}`)}
+          </Text>
+          {isPlanned && <Badge label={t('market.quotes.planned')} />}
+        </View>
       </View>
       {(isExpanded ? quotes : collapsedQuotes).map((quote, index) => (
         <Fragment key={quote.contractMonth}>
           {index > 0 && <Divider bold style={styles.divider} />}
-          <ListRow
+          <QuoteRow
+            quote={quote}
             title={formatMonth(quote.contractMonth)}
-            subtitle={joinDetails(formatDateTime(quote.sourceTimestamp), quote.isSample && t('market.quotes.sample'))}
-            badge={<DelayedBadge quote={quote} />}
             value={formatRandPerTonne(quote.price)}
             valueCaption={quote === harvestQuote ? t('market.quotes.harvestMonth') : undefined}
             hasChevron
@@ -73,12 +72,18 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: 0, paddingBottom: spacing.xs, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  title: { flexGrow: 1 },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   divider: { marginHorizontal: spacing.lg },
 });

@@ -72,6 +72,7 @@ export function CustomBasisSheet({ delivery, deductions, transportLineNames, onC
     });
   }
 
+  const basisHint = t('market.deductions.basisHint');
   const fieldProps = { control, unit: t('terms.units.randPerTonne') };
   return (
     <BottomSheet
@@ -97,8 +98,8 @@ export function CustomBasisSheet({ delivery, deductions, transportLineNames, onC
         limits={FIELD_LIMITS.basis}
         hint={
           publishedBasis
-            ? t('market.deductions.publishedBasisHint', { price: formatRandPerTonne(publishedBasis.basis) })
-            : t('market.deductions.basisHint')
+            ? `${basisHint} ${t('market.deductions.publishedBasisHint', { price: formatRandPerTonne(publishedBasis.basis) })}`
+            : basisHint
         }
       />
       <NumberField

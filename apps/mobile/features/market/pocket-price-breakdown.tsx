@@ -7,7 +7,7 @@ import { NO_VALUE } from '@/domain/formatter';
 import { calculateBreakEvenMargin } from '@/domain/marketing';
 import { joinDetails } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
-import { DelayedBadge } from './delayed-badge';
+import { QuoteRow } from './quote-row';
 import type { PocketPriceCalculation } from './use-pocket-price';
 
 interface PocketPriceBreakdownProps {
@@ -34,16 +34,15 @@ export function PocketPriceBreakdown({ calculation, breakEvenPrice }: PocketPric
 
   return (
     <RowCard>
-      <ListRow
-        title={quote?.isSample ? t('market.pocket.samplePrice') : t('market.pocket.safexPrice')}
-        subtitle={
-          quote
-            ? formatDateTime(quote.sourceTimestamp)
-            : joinDetails(safexPrice !== null && t('market.pocket.typedByYou'))
-        }
-        badge={quote && <DelayedBadge quote={quote} />}
-        value={formatRand(safexPrice)}
-      />
+      {quote ? (
+        <QuoteRow
+          quote={quote}
+          title={quote.isSample ? t('market.pocket.samplePrice') : t('market.pocket.safexPrice')}
+          value={formatRand(safexPrice)}
+        />
+      ) : (
+        <ListRow title={t('market.pocket.safexPrice')} value={formatRand(safexPrice)} />
+      )}
       <ListRow
         testID="basis-row"
         title={isCustomBasis ? t('market.pocket.ownBasis') : t('market.pocket.basis')}
@@ -61,7 +60,7 @@ export function PocketPriceBreakdown({ calculation, breakEvenPrice }: PocketPric
         title={t('market.pocket.title')}
         subtitle={breakEvenPrice && t('market.pocket.breakEven', { price: formatRandPerTonne(breakEvenPrice) })}
         value={formatRandPerTonne(pocketPrice)}
-        valueVariant="titleLarge"
+        valueVariant={pocketPrice ? 'titleLarge' : undefined}
         valueColor={pocketPrice ? getProfitColor(margin, 'primary') : 'onSurface'}
       />
     </RowCard>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
 import { Button } from '@/components/button';
 import { ChipGroup } from '@/components/chip';
+import { FieldLayout } from '@/components/forms/field-layout';
 import { NumberField } from '@/components/forms/number-field';
 import { Notice } from '@/components/notice';
 import { findTransportLines } from '@/domain/pocket-price';
@@ -58,13 +59,15 @@ export function PocketPriceCalculator({
     <>
       {delivery.crop !== 'other' && <QuoteStatusNotice feed={feed} />}
       {quotes.length > 0 && (
-        <ChipGroup
-          isScrollable
-          label={t('market.pocket.contractMonth')}
-          options={sourceOptions}
-          value={quote?.contractMonth ?? TYPED_SOURCE}
-          onChange={selectSource}
-        />
+        <FieldLayout label={t('market.pocket.contractMonth')}>
+          <ChipGroup
+            isScrollable
+            label={t('market.pocket.contractMonth')}
+            options={sourceOptions}
+            value={quote?.contractMonth ?? TYPED_SOURCE}
+            onChange={selectSource}
+          />
+        </FieldLayout>
       )}
       {!quote && (
         <NumberField
@@ -80,11 +83,11 @@ export function PocketPriceCalculator({
       )}
       <SiloSelect
         label={t('market.pocket.silo')}
+        hint={hasSilo(silo) ? undefined : t('market.pocket.chooseSilo')}
         value={silo}
         onChange={calculation.selectSilo}
         isInSheet={isInSheet}
       />
-      {!hasSilo(silo) && <Notice tone="info" message={t('market.pocket.chooseSilo')} />}
       {hasSilo(silo) && deductions.basis === null && (
         <>
           <Notice tone="warning" message={t('market.pocket.unavailable')} />

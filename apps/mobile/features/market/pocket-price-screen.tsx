@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { enumValues } from '@/api/generated/limits';
 import { Select } from '@/components/forms/select';
 import { IconButton } from '@/components/icon-button';
-import { Notice } from '@/components/notice';
 import { Page } from '@/components/page/page';
-import { openNewPlanEditor } from '@/features/plans/plan-routes';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
 import { hasSilo, selectUsedSilos } from '@/features/silos/silo-reference';
 import { joinDetails } from '@/i18n/labels';
@@ -59,7 +57,7 @@ export function PocketPriceScreen() {
             onChange={(commodity) => router.setParams({ commodity })}
           />
         )}
-        {summary ? (
+        {summary && (
           <Select
             label={t('terms.recordTypes.cropPlan')}
             options={summaries.map(({ plan, farm }) => ({
@@ -69,8 +67,6 @@ export function PocketPriceScreen() {
             value={summary.plan.id}
             onChange={setSelectedPlanId}
           />
-        ) : (
-          <Notice tone="info" message={t('market.plan.none')} onPress={() => openNewPlanEditor({ crop })} />
         )}
       </PlanPriceForm>
     </Page>

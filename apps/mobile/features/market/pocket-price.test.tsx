@@ -85,7 +85,7 @@ describe('pocket price', () => {
       customSiloBasis: [buildCustomSiloBasis({ transport: 120 })],
     });
 
-    expect(screen.getByText(/budget already counts transport \(Vervoer na silo\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/budget already counts “Vervoer na silo”/)).toBeOnTheScreen();
   });
 });
 
@@ -104,6 +104,14 @@ describe('use as plan price', () => {
 
     expect(api.getRecords('cropPlan')).toMatchObject([{ planPrice: 4200, planPriceSource: 'market' }]);
     expect(screen.getByText('From SAFEX Jul 2027 · 9 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('is replaced by "Add a crop plan" when the crop has none', async () => {
+    await renderScreen('/pocket-price?commodity=soybeans&contractMonth=2027-05');
+
+    await pressButton('Add a crop plan');
+
+    expect(screen.getByRole('button', { name: 'Crop: Soybeans' })).toBeOnTheScreen();
   });
 
   it('keeps the plan price when the farmer declines', async () => {
@@ -160,7 +168,7 @@ describe('the price calculator', () => {
 
   it('uses the harvest quote of a season that the form has not saved yet', async () => {
     const quotes = [buildQuote(), buildQuote({ contractMonth: '2028-07', price: 4500 })];
-    await renderScreen(`/plan-editor?duplicateOfId=${PLAN_ID}`, {}, { quotes });
+    await renderScreen(`/plan-editor?planId=${PLAN_ID}`, {}, { quotes });
     await selectOption('Season', '2027/28 (new)');
 
     await pressButton('Work it out from SAFEX');

@@ -47,7 +47,7 @@ export function PricesView({ feed }: { feed: QuoteFeed }) {
           icon={ChartLine}
           tone="warning"
           title={t('market.quotes.unpublished')}
-          message={`${t('market.quotes.unpublishedMessage')} ${t('market.quotes.typeInstead')}`}
+          message={t('market.quotes.typeInstead')}
           action={typePriceAction}
         />
       )}

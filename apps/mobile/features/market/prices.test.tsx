@@ -30,7 +30,7 @@ it('lists planned crops first, with month, source timestamp and price', async ()
   await renderApp({ path, records: buildBaseCase({ cropPlan: [buildCropPlan({ crop: 'soybeans' })] }) });
 
   expect(screen.getAllByTestId('commodity-card')[0]).toHaveTextContent(
-    /^SoybeansIn your planMay 2027\d Jan, \d\d:\d\d.*R7 600\.00\/tYour harvest$/,
+    /^SoybeansPlannedMay 2027\d Jan, \d\d:\d\d.*R7 600\.00\/tHarvest month$/,
   );
 });
 
@@ -47,11 +47,11 @@ it('reveals the later contract months on request', async () => {
 it('labels a quote as delayed after 30 minutes, without a refresh', async () => {
   const { api } = await renderQuotes([buildQuote({ sourceTimestamp: '2027-01-09T08:15:15.000Z' })]);
   const requestCount = api.getRequests('GET /market/quotes').length;
-  expect(screen.queryByText('Delayed')).toBeNull();
+  expect(screen.queryByText(/Delayed$/)).toBeNull();
 
   await advanceTime(25_000);
 
-  expect(screen.getByText('Delayed')).toBeOnTheScreen();
+  expect(screen.getByText(/Delayed$/)).toBeOnTheScreen();
   expect(api.getRequests('GET /market/quotes')).toHaveLength(requestCount);
 });
 
@@ -59,7 +59,7 @@ it('marks sample prices as samples', async () => {
   await renderQuotes([buildQuote({ isSample: true })]);
 
   expect(screen.getByText(/^These are sample prices, not market prices/)).toBeOnTheScreen();
-  expect(screen.getByText(/ · Sample$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Sample prices · updated/)).toBeOnTheScreen();
 });
 
 it('loads new prices on pull-to-refresh', async () => {

@@ -30,6 +30,7 @@ interface SiloSelectProps {
   isOptional?: boolean;
   /** Opens the search at once, because iOS would show the menu behind a sheet. */
   isInSheet?: boolean;
+  hint?: string;
   error?: string;
 }
 
