@@ -15,6 +15,12 @@ captureScreens([
   { name: 'contracts-all', path: listPath, records },
   { name: 'contracts-crop', path: maizePath, records },
   { name: 'contracts-flagged', path: maizePath, records: flaggedRecords },
+  {
+    name: 'contracts-link',
+    path: maizePath,
+    records: flaggedRecords,
+    prepare: (page, t) => pressButton(page, t('contracts.flags.unlinked')),
+  },
   { name: 'contracts-extreme', path: listPath, records: buildExtremeRecords() },
   { name: 'contracts-empty', path: listPath, records: {} },
   { name: 'contracts-no-results', path: `${listPath}&cropKey=sunflower`, records },

@@ -23,7 +23,8 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { selectSeasons } from '@/store/selectors/seasons';
 import { ContractValueRow, LockedPriceField } from './contract-price-fields';
 import { toContractDraft, toContractValues, useContractSchema, type InitialContract } from './contract-schema';
-import { ContractScopeFields, ExcessTonnesNotice } from './contract-scope-fields';
+import { ContractScopeFields } from './contract-scope-fields';
+import { ExcessTonnesNotice } from './excess-tonnes-notice';
 
 interface ContractEditorProps {
   contract: InitialContract;

@@ -68,10 +68,8 @@ function ContractRow({ contract, isCropShown }: { contract: Contract; isCropShow
   const { formatTonnes, formatRandPerTonne, formatMonth } = useFormatter();
   const siloName = getSiloName(contract, useAppSelector(selectSilos));
   const unbreakableMonth = formatMonth(contract.deliveryMonth).replace(' ', '\u00a0');
-  const subtitleLines = [
-    joinDetails(isCropShown && getCropName(contract, t), contract.buyer),
-    joinDetails(siloName, unbreakableMonth),
-  ];
+  const details = [isCropShown && getCropName(contract, t), contract.buyer, siloName, unbreakableMonth].filter(Boolean);
+  const subtitleLines = [joinDetails(...details.slice(0, -2)), joinDetails(...details.slice(-2))];
   return (
     <ListRow
       testID="contract-row"

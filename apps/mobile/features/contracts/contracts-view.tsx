@@ -4,11 +4,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { ChipGroup } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { SectionHeader } from '@/components/section-header';
+import { ALL_CROPS, CropFilter } from '@/features/crops/crop-filter';
 import { useScreenSelector } from '@/features/records/use-screen-selector';
-import { getCropName } from '@/i18n/labels';
 import { selectContractsBySeason } from '@/store/selectors/contracts';
 import { selectCropPositionsBySeason } from '@/store/selectors/portfolio';
 import { ContractList } from './contract-list';
@@ -23,18 +22,14 @@ interface ContractsViewProps {
   onAdd: () => void;
 }
 
-const ALL_CROPS = 'all';
-
 export function ContractsView({ seasonId, cropKey, onCropChange, onAdd }: ContractsViewProps) {
   const { t } = useTranslation();
   const positions = useScreenSelector((state) => selectCropPositionsBySeason(state, seasonId));
   const seasonContracts = useScreenSelector((state) => selectContractsBySeason(state, seasonId));
 
-  const hasSeveralCrops = positions.length > 1;
-  const position = hasSeveralCrops ? positions.find((candidate) => candidate.cropKey === cropKey) : positions[0];
+  const position = positions.length > 1 ? positions.find((candidate) => candidate.cropKey === cropKey) : positions[0];
   const contracts = position?.contracts ?? seasonContracts;
   const isSeasonEmpty = seasonContracts.length === 0;
-  const cropOptions = positions.map((option) => ({ value: option.cropKey, label: getCropName(option, t) }));
   const importAction = {
     label: t('contracts.import'),
     icon: FileUp,
@@ -43,16 +38,10 @@ export function ContractsView({ seasonId, cropKey, onCropChange, onAdd }: Contra
 
   const header = (
     <>
-      {!isSeasonEmpty && hasSeveralCrops && (
-        <ChipGroup
-          isScrollable
-          label={t('contracts.cropFilter')}
-          options={[{ value: ALL_CROPS, label: t('common.all') }, ...cropOptions]}
-          value={position?.cropKey ?? ALL_CROPS}
-          onChange={onCropChange}
-        />
+      {!isSeasonEmpty && (
+        <CropFilter crops={positions} value={position?.cropKey ?? ALL_CROPS} onChange={onCropChange} />
       )}
-      {!isSeasonEmpty &&
+      {contracts.length > 0 &&
         (position ? (
           <PositionCard position={position} />
         ) : (

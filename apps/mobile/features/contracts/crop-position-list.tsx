@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RowCard } from '@/components/card';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -14,10 +14,14 @@ interface CropPositionListProps {
   onSelect: (cropKey: string) => void;
 }
 
+/** Gives every bar the same length. */
+const MIN_PERCENT_WIDTH = 54;
+
 /** Every crop's position in one card. */
 export function CropPositionList({ positions, onSelect }: CropPositionListProps) {
   const { t } = useTranslation();
   const { formatTonnes, formatRandPerTonne } = useFormatter();
+  const percentStyle = { minWidth: MIN_PERCENT_WIDTH * useWindowDimensions().fontScale };
   return (
     <>
       <RowCard>
@@ -40,7 +44,7 @@ export function CropPositionList({ positions, onSelect }: CropPositionListProps)
               <View style={styles.bar}>
                 <PositionBar position={position} />
               </View>
-              <View style={styles.percent}>
+              <View style={[styles.percent, percentStyle]}>
                 <PercentMarketedBadge position={position} />
               </View>
             </View>
@@ -59,5 +63,5 @@ const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   bar: { flex: 1 },
-  percent: { minWidth: 56, alignItems: 'flex-end' },
+  percent: { alignItems: 'flex-end' },
 });

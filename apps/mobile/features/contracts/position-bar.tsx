@@ -54,7 +54,8 @@ export function PositionBar({ position }: { position: Position }) {
 
 export function PercentMarketedBadge({ position }: { position: Position }) {
   const { formatPercent } = useFormatter();
-  return <Badge label={formatPercent(position.percentMarketed)} tone={position.isOverMarketed ? 'error' : 'primary'} />;
+  const tone = position.marketedTonnes.gt(0) ? 'primary' : 'neutral';
+  return <Badge label={formatPercent(position.percentMarketed)} tone={position.isOverMarketed ? 'error' : tone} />;
 }
 
 export function OverMarketedNotice({ position }: { position: Position }) {

@@ -4,8 +4,7 @@ export const contracts: Translations['contracts'] = {
   season: 'Seisoen {{label}}',
   noSeason: 'Nog geen seisoen nie',
   add: 'Voeg kontrak by',
-  import: 'Voer in uit ’n sigblad',
-  cropFilter: 'Filtreer volgens gewas',
+  import: 'Voer ’n sigblad in',
   count_one: '{{count}} kontrak',
   count_other: '{{count}} kontrakte',
   empty: {

@@ -2,8 +2,7 @@ export const contracts = {
   season: 'Season {{label}}',
   noSeason: 'No season yet',
   add: 'Add contract',
-  import: 'Import from a spreadsheet',
-  cropFilter: 'Filter by crop',
+  import: 'Import a spreadsheet',
   count_one: '{{count}} contract',
   count_other: '{{count}} contracts',
   empty: {
