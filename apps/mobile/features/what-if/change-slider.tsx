@@ -2,14 +2,14 @@ import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { MAX_CHANGE_PERCENT, stepChangePercent } from '@/domain/what-if';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useAppTheme } from '@/theme/theme';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 
 interface ChangeSliderProps {
   label: string;
@@ -40,23 +40,26 @@ export function ChangeSlider({ label, changePercent, onChange }: ChangeSliderPro
           label={t('whatIf.decrease', { name: label })}
           onPress={() => onChange(stepChangePercent(changePercent, -1))}
         />
-        <Slider
-          accessibilityLabel={label}
-          aria-valuemin={MIN_PERCENT}
-          aria-valuemax={MAX_PERCENT}
-          aria-valuenow={PLAN_PERCENT + changePercent}
-          accessibilityValue={{ text: changeText }}
-          minimumValue={MIN_PERCENT}
-          maximumValue={MAX_PERCENT}
-          step={1}
-          value={PLAN_PERCENT + changePercent}
-          onValueChange={(percent) => onChange(Math.round(percent) - PLAN_PERCENT)}
-          tapToSeek
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.primary}
-          style={styles.slider}
-        />
+        <View style={styles.control}>
+          <CentredTrack changePercent={changePercent} />
+          <Slider
+            accessibilityLabel={label}
+            aria-valuemin={MIN_PERCENT}
+            aria-valuemax={MAX_PERCENT}
+            aria-valuenow={PLAN_PERCENT + changePercent}
+            accessibilityValue={{ text: changeText }}
+            minimumValue={MIN_PERCENT}
+            maximumValue={MAX_PERCENT}
+            step={1}
+            value={PLAN_PERCENT + changePercent}
+            onValueChange={(percent) => onChange(Math.round(percent) - PLAN_PERCENT)}
+            tapToSeek
+            minimumTrackTintColor={colors.transparent}
+            maximumTrackTintColor={colors.transparent}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+          />
+        </View>
         <IconButton
           icon={Plus}
           label={t('whatIf.increase', { name: label })}
@@ -67,8 +70,26 @@ export function ChangeSlider({ label, changePercent, onChange }: ChangeSliderPro
   );
 }
 
+/** Replaces Slider's own track, which fills from its left end instead of from 0%. */
+function CentredTrack({ changePercent }: { changePercent: number }) {
+  const { colors } = useAppTheme();
+  const offsetPercent = (50 * changePercent) / MAX_CHANGE_PERCENT;
+  const fill: ViewStyle = { left: `${50 + Math.min(0, offsetPercent)}%`, width: `${Math.abs(offsetPercent)}%` };
+  return (
+    <View style={[styles.track, { backgroundColor: colors.outlineVariant }]}>
+      <View style={[styles.fill, fill, { backgroundColor: colors.primary }]} />
+      <View style={[styles.origin, { backgroundColor: colors.onSurface }]} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE + spacing.xs },
+  control: { flex: 1, justifyContent: 'center' },
+  slider: { height: MIN_TOUCH_SIZE + spacing.xs },
+  // Inset by about the thumb's radius, so that the fill ends below the thumb.
+  track: { position: 'absolute', left: spacing.md, right: spacing.md, height: 6, borderRadius: radius.full },
+  fill: { height: '100%' },
+  origin: { position: 'absolute', top: -4, alignSelf: 'center', width: 2, height: 14, borderRadius: radius.full },
 });

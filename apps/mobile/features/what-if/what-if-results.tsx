@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/amount';
 import { RowCard } from '@/components/card';
-import { GradientCard } from '@/components/gradient-card';
 import { Notice } from '@/components/notice';
 import { getProfitColor } from '@/components/profit-color';
+import { ProfitGradientCard } from '@/components/profit-gradient-card';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
 import { BUY_OUT_PREMIUM_PERCENT } from '@/domain/outcome';
@@ -36,19 +36,15 @@ export const WhatIfProfitCard = memo(function WhatIfProfitCard({ result, portfol
   }
 
   return (
-    <GradientCard gradient={profit?.lt(0) ? 'loss' : 'profit'}>
-      <Text variant="label" color="onGradient">
-        {t('terms.figures.profit')}
-      </Text>
-      <Amount variant="display" color="onGradient" testID="what-if-profit">
-        {formatter.formatRand(profit)}
-      </Amount>
+    <ProfitGradientCard
+      label={t('terms.figures.profit')}
+      profit={profit}
+      caption={describeProfitScope(portfolio.incompletePlanCount, t)}
+      testID="what-if-profit"
+    >
       {/* Always one line: a change in height would move the sliders during a drag. */}
       <Amount color="onGradient">{describeDifference() ?? ''}</Amount>
-      <Text variant="caption" color="onGradient">
-        {describeProfitScope(portfolio.incompletePlanCount, t)}
-      </Text>
-    </GradientCard>
+    </ProfitGradientCard>
   );
 });
 

@@ -2,7 +2,7 @@ import type { Translations } from '../translations';
 
 export const whatIf: Translations['whatIf'] = {
   title: 'Sê nou',
-  notSaved: 'niks word gestoor nie',
+  notSaved: 'net ’n toets',
   reset: 'Terug na die plan',
   sameAsPlan: 'Dieselfde as jou plan',
   abovePlan: '{{difference}} meer as jou plan',
