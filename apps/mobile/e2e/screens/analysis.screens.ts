@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { buildBaseCase, buildContract, buildCropPlan, buildId, buildOverheadCost, PLAN_ID } from '@/test/factories';
 import { buildManyPlans } from '@/test/many-plans';
 import { buildExtremeRecords, buildSampleRecords, PREVIOUS_SEASON_ID, SUNFLOWER_PLAN_ID } from '@/test/sample-records';
-import { openDropdown, pressButton, pressTab } from '../support/actions';
+import { getText, openDropdown, pressButton, pressTab } from '../support/actions';
 import { captureScreens } from '../support/capture-screens';
 
 const records = buildSampleRecords();
@@ -32,6 +32,12 @@ async function halveYield(page: Page, t: TFunction): Promise<void> {
 
 captureScreens([
   { name: 'dashboard', path: '/', records },
+  {
+    name: 'dashboard-end',
+    path: '/',
+    records: extremeRecords,
+    prepare: (page, t) => getText(page, t('common.disclaimer')).scrollIntoViewIfNeeded(),
+  },
   { name: 'dashboard-empty', path: '/', records: {} },
   { name: 'dashboard-empty-season', path: '/', records: emptySeason },
   { name: 'dashboard-loss', path: '/', records: overMarketedLoss },

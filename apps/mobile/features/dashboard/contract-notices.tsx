@@ -56,7 +56,7 @@ function OverMarketedNotice({ position }: { position: CropPosition }) {
     );
   }
 
-  const [summary, ...otherSummaries] = position.summaries.filter(({ projection }) => projection.isOverMarketed);
+  const [summary, ...otherSummaries] = position.summaries.filter(({ expected }) => expected.hasShortfall);
   if (!summary) return null;
   return (
     <Notice

@@ -109,6 +109,13 @@ describe('season figures', () => {
     expect(screen.getAllByTestId('cost-breakdown-row')[1]).toHaveTextContent(/Repairs.*R30 000.00/);
   });
 
+  it('suggests itemising instead of listing costs while every budget is combined', async () => {
+    await renderApp({ records: buildBaseCase() });
+
+    expect(screen.getByText('Itemise a budget to see what seed, fertiliser and fuel take.')).toBeOnTheScreen();
+    expect(screen.queryByTestId('cost-breakdown-row')).not.toBeOnTheScreen();
+  });
+
   it('shows an edit from another phone after pull-to-refresh', async () => {
     const { api } = await renderApp({ records: buildBaseCase() });
     api.seedRecords({ cropPlan: [buildCropPlan({ hectares: 200, updatedAt: '2027-01-09T08:00:00.000Z' })] });

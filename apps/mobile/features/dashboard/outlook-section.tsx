@@ -25,7 +25,7 @@ export function OutlookSection({ portfolio }: { portfolio: Portfolio }) {
   const metrics = SCENARIOS.map(({ name, profitTone }): Metric & { warning: string } => {
     const totals = portfolio[name];
     return {
-      label: t(`dashboard.outlook.${name}`),
+      label: t(`terms.scenarios.${name}`),
       value: formatter.formatRand(totals.profit),
       tone: totals.profit?.lt(0) ? 'error' : profitTone,
       testID: `dashboard-${name}`,

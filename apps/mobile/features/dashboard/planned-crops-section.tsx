@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { SectionHeader } from '@/components/section-header';
-import type { PlanSummary } from '@/domain/plan-summary';
+import { isPlanComplete, type PlanSummary } from '@/domain/plan-summary';
 import { PlanCard } from '@/features/plans/plan-card';
 
 /** Keeps the season's cards below this section within reach. The Plans tab lists every plan. */
@@ -12,8 +12,8 @@ export function PlannedCropsSection({ summaries }: { summaries: PlanSummary[] })
   const { t } = useTranslation();
   // Incomplete plans come last, because the section above already lists them.
   const orderedSummaries = [
-    ...summaries.filter(({ projection }) => projection.isComplete),
-    ...summaries.filter(({ projection }) => !projection.isComplete),
+    ...summaries.filter(isPlanComplete),
+    ...summaries.filter((summary) => !isPlanComplete(summary)),
   ];
   return (
     <>

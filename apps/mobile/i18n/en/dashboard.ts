@@ -23,9 +23,7 @@ export const dashboard = {
     unlinkedMessage: 'Link those contracts to count them in your profit',
   },
   outlook: {
-    title: 'Poor year, good year',
-    pessimistic: 'Pessimistic profit',
-    optimistic: 'Optimistic profit',
+    title: 'Profit in a poor or good year',
     whatIfDescription: 'Try other yields, prices and costs',
   },
   costs: {
