@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { StoredAccessToken, StoredSession, User } from '../../src/auth/auth.repository.js';
+import type { SyncedAtByType } from '../../src/sync/sync.repository.js';
 import type { Change } from '../../src/sync/sync.schemas.js';
 
 function createState() {
   return {
     epoch: randomUUID() as string,
     users: new Map<string, User>(),
-    lastSyncedAtByOwnerId: new Map<string, number>(),
+    lastSyncedAtByOwnerId: new Map<string, SyncedAtByType>(),
     sessions: new Map<string, StoredSession>(),
     accessTokens: new Map<string, StoredAccessToken>(),
     usedNonces: new Map<string, { expiresAt: Date }>(),

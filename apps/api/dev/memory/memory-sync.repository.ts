@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { type RecordType, recordTypes, type SyncRecord } from '../../src/sync/record.schemas.js';
+import type { RecordType, SyncRecord } from '../../src/sync/record.schemas.js';
 import type {
   ChangePage,
   OwnerTransactionCallback,
+  PageQuery,
   RecordWrite,
+  SyncedAtByType,
   SyncRepository,
   SyncState,
 } from '../../src/sync/sync.repository.js';
@@ -29,15 +31,23 @@ export class MemorySyncRepository implements SyncRepository {
 
   async findSyncState(ownerId: string): Promise<SyncState | undefined> {
     const { epoch, users, lastSyncedAtByOwnerId } = this.database.state;
-    return users.has(ownerId) ? { epoch, lastSyncedAt: lastSyncedAtByOwnerId.get(ownerId) ?? 0 } : undefined;
+    return users.has(ownerId) ? { epoch, lastSyncedAtByType: lastSyncedAtByOwnerId.get(ownerId) ?? {} } : undefined;
   }
 
-  async updateLastSyncedAt(ownerId: string, lastSyncedAt: number): Promise<void> {
-    this.database.setRow(this.database.state.lastSyncedAtByOwnerId, ownerId, lastSyncedAt);
+  async updateLastSyncedAt(ownerId: string, lastSyncedAtByType: SyncedAtByType): Promise<void> {
+    this.database.setRow(this.database.state.lastSyncedAtByOwnerId, ownerId, lastSyncedAtByType);
   }
 
   async findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]> {
     return ids.flatMap((id) => this.database.state.records.get(getRecordKey(ownerId, recordType, id))?.record ?? []);
+  }
+
+  async insertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<boolean> {
+    const ids = writes.map(({ record }) => record.id);
+    const storedRecords = await this.findRecords(ownerId, recordType, ids);
+    if (storedRecords.length > 0 || new Set(ids).size < ids.length) return false;
+    await this.upsertRecords(ownerId, recordType, writes);
+    return true;
   }
 
   async upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void> {
@@ -47,9 +57,9 @@ export class MemorySyncRepository implements SyncRepository {
     }
   }
 
-  async readChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage> {
+  async readChangePage(ownerId: string, { recordTypes, since, limitPerType }: PageQuery): Promise<ChangePage> {
     const newRows = [...this.database.state.records.values()]
-      .filter((row) => row.ownerId === ownerId && row.syncedAt > since)
+      .filter((row) => row.ownerId === ownerId && recordTypes.includes(row.recordType) && row.syncedAt > since)
       .sort((first, second) => first.syncedAt - second.syncedAt);
     const limitRows = recordTypes.flatMap(
       (type) => newRows.filter((row) => row.recordType === type).at(limitPerType - 1) ?? [],

@@ -1,27 +1,31 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { Knex } from 'knex';
+import { tryInsert } from '../database/database-errors.js';
 import { KNEX } from '../database/knex.js';
 import { recordTables } from './record-table.js';
-import { type RecordType, recordTypes, type SyncRecord } from './record.schemas.js';
+import type { RecordType, SyncRecord } from './record.schemas.js';
 import type {
   ChangePage,
   OwnerTransactionCallback,
+  PageQuery,
   RecordWrite,
+  SyncedAtByType,
   SyncRepository,
   SyncState,
 } from './sync.repository.js';
 import type { Change } from './sync.schemas.js';
 
-const tableRangeQueries = recordTypes.map((recordType, typeIndex) => {
-  const newRows = `${recordTables[recordType].name} where owner_id = :ownerId and synced_at > :since`;
-  return `
-    select ${typeIndex} as typeIndex, min(synced_at) as minSyncedAt, max(synced_at) as maxSyncedAt,
-      (select synced_at from ${newRows} order by synced_at limit 1 offset :offset) as limitSyncedAt
-    from ${newRows} having minSyncedAt is not null`;
-});
-
 /** Reads the indexes only. A limit over all tables would need a merge, which costs as much as reading the rows. */
-const TABLE_RANGES_SQL = `${tableRangeQueries.join(' union all ')} order by typeIndex`;
+function buildTableRangesSql(recordTypes: RecordType[]): string {
+  const rangeQueries = recordTypes.map((recordType, typeIndex) => {
+    const newRows = `${recordTables[recordType].name} where owner_id = :ownerId and synced_at > :since`;
+    return `
+      select ${typeIndex} as typeIndex, min(synced_at) as minSyncedAt, max(synced_at) as maxSyncedAt,
+        (select synced_at from ${newRows} order by synced_at limit 1 offset :offset) as limitSyncedAt
+      from ${newRows} having minSyncedAt is not null`;
+  });
+  return `${rangeQueries.join(' union all ')} order by typeIndex`;
+}
 
 /** The rows of one table that are newer than the cursor. */
 interface TableRange {
@@ -30,6 +34,13 @@ interface TableRange {
   maxSyncedAt: number;
   /** The row at which the table reaches its limit, or null when it has fewer rows. */
   limitSyncedAt: number | null;
+}
+
+type Row = unknown[];
+
+function toChanges(ownerId: string, recordType: RecordType, rows: Row[]): Change[] {
+  const table = recordTables[recordType];
+  return rows.map((row) => ({ recordType, record: table.toRecord(ownerId, row) }));
 }
 
 @Injectable()
@@ -47,29 +58,33 @@ export class MysqlSyncRepository implements SyncRepository {
     return this.selectSyncState(ownerId);
   }
 
-  async updateLastSyncedAt(ownerId: string, lastSyncedAt: number): Promise<void> {
-    await this.knex('users').where({ id: ownerId }).update({ last_synced_at: lastSyncedAt });
+  async updateLastSyncedAt(ownerId: string, lastSyncedAtByType: SyncedAtByType): Promise<void> {
+    await this.knex('users')
+      .where({ id: ownerId })
+      .update({ last_synced_at_by_type: JSON.stringify(lastSyncedAtByType) });
   }
 
-  findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]> {
-    return this.selectRecords(ownerId, recordType, (query) => query.whereIn('id', ids));
+  async findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]> {
+    const rows: Row[] = await this.selectRows(ownerId, recordType).whereIn('id', ids);
+    return rows.map((row) => recordTables[recordType].toRecord(ownerId, row));
+  }
+
+  insertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<boolean> {
+    return tryInsert(this.insertRows(ownerId, recordType, writes));
   }
 
   async upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void> {
-    const table = recordTables[recordType];
-    const columnNames = ['synced_at', ...table.columnNames];
-    const assignments = columnNames.filter((name) => name !== 'id').map((name) => `\`${name}\` = incoming.${name}`);
-    // The driver expands one nested array much faster than Knex's insert builder binds each value.
-    const rows = writes.map(({ record, syncedAt }) => [ownerId, syncedAt, ...table.toRow(record)]);
-    await this.knex.raw(
-      `insert into ?? (owner_id, ??) values ? as incoming on duplicate key update ${assignments.join()}`,
-      [table.name, columnNames, rows] as Knex.RawBinding[],
-    );
+    const assignments = ['synced_at', ...recordTables[recordType].columnNames]
+      .filter((name) => name !== 'id')
+      .map((name) => `\`${name}\` = incoming.${name}`);
+    await this.insertRows(ownerId, recordType, writes, `as incoming on duplicate key update ${assignments.join()}`);
   }
 
-  readChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage> {
+  readChangePage(ownerId: string, query: PageQuery): Promise<ChangePage> {
+    // One statement reads one snapshot without a transaction.
+    if (query.recordTypes.length === 1) return this.selectSingleTypePage(ownerId, query);
     return this.knex.transaction(
-      (transaction) => new MysqlSyncRepository(transaction).selectChangePage(ownerId, since, limitPerType),
+      (transaction) => new MysqlSyncRepository(transaction).selectMultiTypePage(ownerId, query),
       { isolationLevel: 'repeatable read' },
     );
   }
@@ -88,14 +103,20 @@ export class MysqlSyncRepository implements SyncRepository {
     return this.knex('users')
       .where({ id: ownerId })
       .first<SyncState | undefined>(
-        'last_synced_at as lastSyncedAt',
+        'last_synced_at_by_type as lastSyncedAtByType',
         this.knex('sync_epoch').select('epoch').as('epoch'),
       );
   }
 
-  private async selectChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage> {
+  private async selectSingleTypePage(ownerId: string, { recordTypes, since, limitPerType }: PageQuery) {
+    const [recordType] = recordTypes;
+    const rows: Row[] = await this.selectNewRows(ownerId, recordType, since).select('synced_at').limit(limitPerType);
+    return { changes: toChanges(ownerId, recordType, rows), maxSyncedAt: Number(rows.at(-1)?.at(-1) ?? since) };
+  }
+
+  private async selectMultiTypePage(ownerId: string, { recordTypes, since, limitPerType }: PageQuery) {
     const bindings = { ownerId, since, offset: limitPerType - 1 };
-    const [ranges] = await this.knex.raw<[TableRange[]]>(TABLE_RANGES_SQL, bindings);
+    const [ranges] = await this.knex.raw<[TableRange[]]>(buildTableRangesSql(recordTypes), bindings);
     const latestSyncedAt = Math.max(since, ...ranges.map((range) => range.maxSyncedAt));
     const maxSyncedAt = Math.min(latestSyncedAt, ...ranges.flatMap((range) => range.limitSyncedAt ?? []));
 
@@ -103,25 +124,36 @@ export class MysqlSyncRepository implements SyncRepository {
     const changesByTable = await Promise.all(
       ranges
         .filter((range) => range.minSyncedAt <= maxSyncedAt)
-        .map(async ({ typeIndex }): Promise<Change[]> => {
+        .map(async ({ typeIndex }) => {
           const recordType = recordTypes[typeIndex];
-          const records = await this.selectRecords(ownerId, recordType, (query) =>
-            query.whereBetween('synced_at', [since + 1, maxSyncedAt]).orderBy('synced_at'),
+          const rows: Row[] = await this.selectNewRows(ownerId, recordType, since).where(
+            'synced_at',
+            '<=',
+            maxSyncedAt,
           );
-          return records.map((record) => ({ recordType, record }));
+          return toChanges(ownerId, recordType, rows);
         }),
     );
     return { changes: changesByTable.flat(), maxSyncedAt };
   }
 
-  private async selectRecords(
-    ownerId: string,
-    recordType: RecordType,
-    addConditions: (query: Knex.QueryBuilder) => Knex.QueryBuilder,
-  ): Promise<SyncRecord[]> {
+  private selectRows(ownerId: string, recordType: RecordType) {
+    const { name, columnNames } = recordTables[recordType];
+    return this.knex(name)
+      .select(columnNames)
+      .where({ owner_id: ownerId })
+      .options({ rowsAsArray: true, dateStrings: true });
+  }
+
+  private selectNewRows(ownerId: string, recordType: RecordType, since: number) {
+    return this.selectRows(ownerId, recordType).where('synced_at', '>', since).orderBy('synced_at');
+  }
+
+  /** The driver expands one nested array much faster than Knex's insert builder binds each value. */
+  private insertRows(ownerId: string, recordType: RecordType, writes: RecordWrite[], conflictClause = '') {
     const table = recordTables[recordType];
-    const query = this.knex(table.name).select(table.columnNames).where({ owner_id: ownerId });
-    const rows: unknown[][] = await addConditions(query).options({ rowsAsArray: true, dateStrings: true });
-    return rows.map((row) => table.toRecord(ownerId, row));
+    const rows = writes.map(({ record, syncedAt }) => [ownerId, syncedAt, ...table.toRow(record)]);
+    const bindings = [table.name, table.columnNames, rows] as Knex.RawBinding[];
+    return this.knex.raw(`insert into ?? (owner_id, synced_at, ??) values ? ${conflictClause}`, bindings);
   }
 }

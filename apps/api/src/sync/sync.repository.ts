@@ -3,10 +3,12 @@ import type { Change } from './sync.schemas.js';
 
 // Every `syncedAt` is Unix time in microseconds, unique and increasing per owner.
 
+/** The highest `syncedAt` of each type that the owner has records of. */
+export type SyncedAtByType = Partial<Record<RecordType, number>>;
+
 export interface SyncState {
   epoch: string;
-  /** 0 until the owner's first record is stored. */
-  lastSyncedAt: number;
+  lastSyncedAtByType: SyncedAtByType;
 }
 
 export interface RecordWrite {
@@ -14,8 +16,15 @@ export interface RecordWrite {
   syncedAt: number;
 }
 
+export interface PageQuery {
+  /** Must not be empty. */
+  recordTypes: RecordType[];
+  since: number;
+  limitPerType: number;
+}
+
 export interface ChangePage {
-  /** Ordered by record type, parents first, and then by `syncedAt`. */
+  /** In the order of `recordTypes`, and then by `syncedAt`. */
   changes: Change[];
   /** The highest `syncedAt` in `changes`, or `since` when there are none. */
   maxSyncedAt: number;
@@ -32,13 +41,15 @@ export abstract class SyncRepository {
   abstract runInOwnerTransaction<Result>(ownerId: string, callback: OwnerTransactionCallback<Result>): Promise<Result>;
 
   abstract findSyncState(ownerId: string): Promise<SyncState | undefined>;
-  abstract updateLastSyncedAt(ownerId: string, lastSyncedAt: number): Promise<void>;
+  abstract updateLastSyncedAt(ownerId: string, lastSyncedAtByType: SyncedAtByType): Promise<void>;
 
   abstract findRecords(ownerId: string, recordType: RecordType, ids: string[]): Promise<SyncRecord[]>;
+  /** `writes` must not be empty. Stores nothing and resolves to false when an id is stored already or repeated. */
+  abstract insertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<boolean>;
   /** `writes` must not be empty. Of two writes with one id, the later entry is kept. */
   abstract upsertRecords(ownerId: string, recordType: RecordType, writes: RecordWrite[]): Promise<void>;
   /** Reads, from one snapshot, the records above `since` in `syncedAt` order, until one type has `limitPerType`. */
-  abstract readChangePage(ownerId: string, since: number, limitPerType: number): Promise<ChangePage>;
+  abstract readChangePage(ownerId: string, query: PageQuery): Promise<ChangePage>;
 
   abstract getEpoch(): Promise<string>;
   abstract updateEpoch(epoch: string): Promise<void>;

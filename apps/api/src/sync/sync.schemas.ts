@@ -6,7 +6,7 @@ import { recordSchemas, type RecordType, recordTypes, type SyncRecord } from './
 
 const MAX_PUSH_CHANGE_COUNT = 500;
 
-export const recordTypeSchema = z.enum(recordTypes).meta({ id: 'RecordType' });
+const recordTypeSchema = z.enum(recordTypes).meta({ id: 'RecordType' });
 
 const changeSchema = z
   .union(recordTypes.map((type) => z.object({ recordType: z.literal(type), record: recordSchemas[type] })))
@@ -22,10 +22,13 @@ const unvalidatedChangeSchema = z.object({
   record: z.looseObject({ id: z.string().catch('') }),
 });
 
-export const pushEnvelopeSchema = z.object({
-  // The length is checked first, so that an oversized array is refused without parsing its items.
-  changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT).pipe(z.array(unvalidatedChangeSchema)),
-});
+export const pushEnvelopeSchema = z.compile(
+  z.object({
+    // The length is checked first, so that an oversized array is refused without parsing its items.
+    changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT).pipe(z.array(unvalidatedChangeSchema)),
+  }),
+  { strict: true },
+);
 
 const serverStateShape = {
   epoch: idSchema.describe('Changes when the database has been restored from a backup.'),

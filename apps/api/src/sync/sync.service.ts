@@ -4,8 +4,9 @@ import { createDeletedUserError } from '../auth/user.js';
 import { ApiError } from '../common/api-error.js';
 import { getDateAfter, MINUTE_MS } from '../common/durations.js';
 import { formatCursor, parseCursor } from './cursor.js';
-import type { RecordType, SyncRecord } from './record.schemas.js';
-import { type RecordWrite, SyncRepository } from './sync.repository.js';
+import { RecordWriter } from './record-writer.js';
+import { type RecordType, recordTypes, type SyncRecord } from './record.schemas.js';
+import { type SyncedAtByType, SyncRepository } from './sync.repository.js';
 import type { PullResponse, PushResponse, PushResult, UnvalidatedChange } from './sync.schemas.js';
 import { validateChange } from './validate-change.js';
 
@@ -33,28 +34,16 @@ export class SyncService {
     // The owner's lock makes commit order equal syncedAt order, so no cursor can pass an uncommitted record.
     return this.repository.runInOwnerTransaction(ownerId, async (transaction, state) => {
       if (!state) throw createDeletedUserError();
-      const startSyncedAt = Math.max(Date.now() * 1000, state.lastSyncedAt);
-      let syncedAt = startSyncedAt;
-
+      const writer = new RecordWriter(transaction, ownerId, state.lastSyncedAtByType);
+      // In sequence: after a deadlock's rollback, a queued statement would commit on its own.
       for (const [recordType, candidates] of candidatesByType) {
-        const ids = candidates.map(({ record }) => record.id);
-        const storedRecords = await transaction.findRecords(ownerId, recordType, ids);
-        const latestRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
-        const writes: RecordWrite[] = [];
-        for (const { index, record } of candidates) {
-          const latestRecord = latestRecordsById.get(record.id);
-          if (latestRecord && latestRecord.updatedAt >= record.updatedAt) {
-            results[index] = { recordType, id: record.id, status: 'stale', record: latestRecord };
-          } else {
-            results[index] = { recordType, id: record.id, status: 'applied' };
-            latestRecordsById.set(record.id, record);
-            writes.push({ record, syncedAt: ++syncedAt });
-          }
-        }
-        if (writes.length > 0) await transaction.upsertRecords(ownerId, recordType, writes);
+        const typeResults = await writer.storeRecords(
+          recordType,
+          candidates.map(({ record }) => record),
+        );
+        candidates.forEach(({ index }, candidateIndex) => (results[index] = typeResults[candidateIndex]));
       }
-
-      if (syncedAt > startSyncedAt) await transaction.updateLastSyncedAt(ownerId, syncedAt);
+      await writer.storeLastSyncedAt();
       return { results, epoch: state.epoch, serverTime: new Date().toISOString() };
     });
   }
@@ -62,19 +51,8 @@ export class SyncService {
   async pullChanges(ownerId: string, cursor = formatCursor(0)): Promise<PullResponse> {
     const state = await this.repository.findSyncState(ownerId);
     if (!state) throw createDeletedUserError();
-
-    const since = parseCursor(cursor);
-    const page =
-      since < state.lastSyncedAt
-        ? await this.repository.readChangePage(ownerId, since, PULL_LIMIT_PER_TYPE)
-        : undefined;
-    return {
-      changes: page?.changes ?? [],
-      nextCursor: page ? formatCursor(page.maxSyncedAt) : cursor,
-      hasMore: page !== undefined && page.changes.length > 0 && page.maxSyncedAt < state.lastSyncedAt,
-      epoch: state.epoch,
-      serverTime: new Date().toISOString(),
-    };
+    const page = await this.readPage(ownerId, cursor, state.lastSyncedAtByType);
+    return { ...page, epoch: state.epoch, serverTime: new Date().toISOString() };
   }
 
   /** Makes every phone upload all its records again. */
@@ -82,6 +60,19 @@ export class SyncService {
     const epoch = randomUUID();
     await this.repository.updateEpoch(epoch);
     return epoch;
+  }
+
+  private async readPage(ownerId: string, cursor: string, lastSyncedAtByType: SyncedAtByType) {
+    const since = parseCursor(cursor);
+    const changedTypes = recordTypes.filter((recordType) => (lastSyncedAtByType[recordType] ?? -Infinity) > since);
+    if (changedTypes.length === 0) return { changes: [], nextCursor: cursor, hasMore: false };
+
+    const query = { recordTypes: changedTypes, since, limitPerType: PULL_LIMIT_PER_TYPE };
+    const { changes, maxSyncedAt } = await this.repository.readChangePage(ownerId, query);
+    // A record above lastSyncedAt belongs to a later push, which may also have written other types than changedTypes.
+    const lastSyncedAt = Math.max(...Object.values(lastSyncedAtByType));
+    const nextCursor = formatCursor(Math.min(maxSyncedAt, lastSyncedAt));
+    return { changes, nextCursor, hasMore: changes.length > 0 && maxSyncedAt !== lastSyncedAt };
   }
 
   /** `results` has an entry only at the index of each rejected change. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import type { RecordType } from '../../src/sync/record.schemas.js';
+import { type RecordType, recordTypes } from '../../src/sync/record.schemas.js';
 import type { SyncRepository } from '../../src/sync/sync.repository.js';
 import { buildChange } from '../support/record-factory.js';
 import { createImplementations, createUser } from './implementations.js';
@@ -23,8 +23,17 @@ describe.for(createImplementations())('SyncRepository in $name', ({ authReposito
     return change;
   }
 
-  it('has lastSyncedAt 0 for a new owner', async () => {
-    expect(await repository.findSyncState(ownerId)).toEqual({ epoch: await repository.getEpoch(), lastSyncedAt: 0 });
+  it('has no lastSyncedAt for a new owner', async () => {
+    expect(await repository.findSyncState(ownerId)).toEqual({
+      epoch: await repository.getEpoch(),
+      lastSyncedAtByType: {},
+    });
+  });
+
+  it('keeps every microsecond of a lastSyncedAt', async () => {
+    await repository.updateLastSyncedAt(ownerId, { farm: 1_799_999_999_999_999 });
+
+    expect((await repository.findSyncState(ownerId))?.lastSyncedAtByType).toEqual({ farm: 1_799_999_999_999_999 });
   });
 
   it('has no state for an unknown owner', async () => {
@@ -55,11 +64,38 @@ describe.for(createImplementations())('SyncRepository in $name', ({ authReposito
     expect(await repository.findRecords(ownerId, 'farm', [record.id])).toStrictEqual([record]);
   });
 
+  it('inserts new records', async () => {
+    const { record } = buildChange({ userId: ownerId }, 'farm');
+
+    expect(await repository.insertRecords(ownerId, 'farm', [{ record, syncedAt: 1 }])).toBe(true);
+    expect(await repository.findRecords(ownerId, 'farm', [record.id])).toEqual([record]);
+  });
+
+  it('inserts nothing when one id is stored already', async () => {
+    const { record: storedRecord } = await storeRecord('farm', 1);
+    const { record: newRecord } = buildChange({ userId: ownerId }, 'farm');
+    const writes = [newRecord, storedRecord].map((record, index) => ({ record, syncedAt: index + 2 }));
+
+    expect(await repository.insertRecords(ownerId, 'farm', writes)).toBe(false);
+    expect(await repository.findRecords(ownerId, 'farm', [newRecord.id])).toEqual([]);
+  });
+
+  it('inserts nothing when an id is repeated', async () => {
+    const { record } = buildChange({ userId: ownerId }, 'farm');
+    const writes = [1, 2].map((syncedAt) => ({ record, syncedAt }));
+
+    expect(await repository.insertRecords(ownerId, 'farm', writes)).toBe(false);
+    expect(await repository.findRecords(ownerId, 'farm', [record.id])).toEqual([]);
+  });
+
   it('keeps a plan and a budget that have one id', async () => {
     const plan = await storeRecord('cropPlan', 1);
     const budget = await storeRecord('budget', 2, { id: plan.record.id });
 
-    expect(await repository.readChangePage(ownerId, 0, 10)).toEqual({ changes: [plan, budget], maxSyncedAt: 2 });
+    expect(await repository.readChangePage(ownerId, { recordTypes, since: 0, limitPerType: 10 })).toEqual({
+      changes: [plan, budget],
+      maxSyncedAt: 2,
+    });
   });
 
   it('ends a page where one type reaches the limit, and orders it with parents first', async () => {
@@ -69,9 +105,20 @@ describe.for(createImplementations())('SyncRepository in $name', ({ authReposito
     const secondRainfall = await storeRecord('rainfall', 13);
     await storeRecord('farm', 14);
 
-    const page = await repository.readChangePage(ownerId, 10, 2);
+    const page = await repository.readChangePage(ownerId, { recordTypes, since: 10, limitPerType: 2 });
 
     expect(page).toEqual({ changes: [farm, firstRainfall, secondRainfall], maxSyncedAt: 13 });
+  });
+
+  it('ends a page of one type at the limit', async () => {
+    await storeRecord('farm', 10);
+    const farms = [await storeRecord('farm', 11), await storeRecord('farm', 13)];
+    await storeRecord('rainfall', 12);
+    await storeRecord('farm', 14);
+
+    const page = await repository.readChangePage(ownerId, { recordTypes: ['farm'], since: 10, limitPerType: 2 });
+
+    expect(page).toEqual({ changes: farms, maxSyncedAt: 13 });
   });
 
   it("hides an owner's records from another owner", async () => {
@@ -79,7 +126,10 @@ describe.for(createImplementations())('SyncRepository in $name', ({ authReposito
     const otherUser = await createUser(authRepository);
 
     expect(await repository.findRecords(otherUser.id, 'farm', [record.id])).toEqual([]);
-    expect(await repository.readChangePage(otherUser.id, 5, 10)).toEqual({ changes: [], maxSyncedAt: 5 });
+    expect(await repository.readChangePage(otherUser.id, { recordTypes, since: 5, limitPerType: 10 })).toEqual({
+      changes: [],
+      maxSyncedAt: 5,
+    });
   });
 
   it('has no records for a deleted owner', async () => {
@@ -93,23 +143,25 @@ describe.for(createImplementations())('SyncRepository in $name', ({ authReposito
   it('serializes transactions on one owner', async () => {
     const incrementSyncedAt = () =>
       repository.runInOwnerTransaction(ownerId, (transaction, state) =>
-        transaction.updateLastSyncedAt(ownerId, (state?.lastSyncedAt ?? 0) + 1),
+        transaction.updateLastSyncedAt(ownerId, { farm: (state?.lastSyncedAtByType.farm ?? 0) + 1 }),
       );
 
     await Promise.all(Array.from({ length: 5 }, incrementSyncedAt));
 
-    expect(await repository.findSyncState(ownerId)).toMatchObject({ lastSyncedAt: 5 });
+    expect(await repository.findSyncState(ownerId)).toMatchObject({ lastSyncedAtByType: { farm: 5 } });
   });
 
   it('rolls back a transaction that throws', async () => {
     const result = repository.runInOwnerTransaction(ownerId, async (transaction) => {
       await storeRecord('farm', 1, {}, transaction);
-      await transaction.updateLastSyncedAt(ownerId, 1);
+      await transaction.updateLastSyncedAt(ownerId, { farm: 1 });
       throw new Error('Abort');
     });
 
     await expect(result).rejects.toThrow('Abort');
-    expect(await repository.findSyncState(ownerId)).toMatchObject({ lastSyncedAt: 0 });
-    expect(await repository.readChangePage(ownerId, 0, 10)).toMatchObject({ changes: [] });
+    expect((await repository.findSyncState(ownerId))?.lastSyncedAtByType).toEqual({});
+    expect(await repository.readChangePage(ownerId, { recordTypes, since: 0, limitPerType: 10 })).toMatchObject({
+      changes: [],
+    });
   });
 });

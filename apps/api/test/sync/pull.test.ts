@@ -1,4 +1,5 @@
 import { describe, expect, vi } from 'vitest';
+import { SyncRepository } from '../../src/sync/sync.repository.js';
 import { setClock } from '../support/clock.js';
 import { it } from '../support/fixtures.js';
 import { buildChange, buildChanges, EARLIER, LATER } from '../support/record-factory.js';
@@ -51,6 +52,21 @@ describe('GET /sync/pull', () => {
     await pushChanges(user, [change]);
 
     expect(await pullPage(user, nextCursor)).toMatchObject({ changes: [], hasMore: false, nextCursor });
+  });
+
+  it('misses no type of a push that commits while a pull is running', async ({ api, user }) => {
+    await pushChanges(user, [buildChange(user, 'farm')]);
+    const [rainfall, farm] = [buildChange(user, 'rainfall'), buildChange(user, 'farm')];
+    const repository = api.app.get(SyncRepository);
+    vi.spyOn(repository, 'readChangePage').mockImplementationOnce(async (ownerId, query) => {
+      await pushChanges(user, [rainfall, farm]);
+      return repository.readChangePage(ownerId, query);
+    });
+
+    const { hasMore, nextCursor } = await pullPage(user);
+
+    expect(hasMore).toBe(true);
+    expect(await pullChanges(user, nextCursor)).toEqual([farm, rainfall]);
   });
 
   it('splits 3 000 interleaved records into two pages without a gap or an overlap', async ({ user }) => {

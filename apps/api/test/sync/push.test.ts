@@ -66,6 +66,17 @@ describe('POST /sync/push', () => {
     expect(await pullChanges(user)).toEqual([third]);
   });
 
+  it('applies the new and later records of a batch that also holds a stale one', async ({ user }) => {
+    const [added, edited, unchanged] = Array.from({ length: 3 }, () => buildChange(user, 'field'));
+    const edit = editChange(edited, { hectares: 120, updatedAt: LATER });
+    await pushChanges(user, [edited, unchanged]);
+
+    const results = await pushChanges(user, [added, edit, unchanged]);
+
+    expect(results.map(({ status }) => status)).toEqual(['applied', 'applied', 'stale']);
+    expect(await pullChanges(user)).toEqual([unchanged, added, edit]);
+  });
+
   it('keeps a tombstone, with its fields, against an earlier offline edit', async ({ user }) => {
     const tombstone = buildChange(user, 'contract', { deleted: true, updatedAt: LATER });
     await pushChanges(user, [tombstone]);

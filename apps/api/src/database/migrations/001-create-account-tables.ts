@@ -16,7 +16,7 @@ export async function up(knex: Knex): Promise<void> {
     table.string('provider_subject', 255);
     table.integer('failed_attempt_count').notNullable();
     table.datetime('failed_attempts_expire_at', { precision: 3 });
-    table.bigInteger('last_synced_at').notNullable().defaultTo(0).comment('Unix time in microseconds');
+    table.json('last_synced_at_by_type').notNullable().defaultTo({}).comment('Unix times in microseconds');
     table.datetime('created_at', { precision: 3 }).notNullable().defaultTo(knex.fn.now(3));
     table.unique(['provider_issuer', 'provider_subject']);
   });
