@@ -75,6 +75,8 @@ export function captureScreens(states: ScreenState[]): void {
           const fullHeight = Math.min(height + (await measureOverflowHeight(page)), MAX_IMAGE_HEIGHT);
           await page.setViewportSize({ width, height: fullHeight });
           await openMenu?.(page, t);
+          // A phone has no hover tint.
+          await page.mouse.move(0, 0);
           for (const colorScheme of COLOR_SCHEMES) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(LAYOUT_DELAY_MS);
