@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { testRouter } from 'expo-router/testing-library';
 import { buildBaseCase, FARM_ID, FIELD_ID, PLAN_ID } from '@/test/factories';
-import { advanceTime, renderApp } from '@/test/render-app';
+import { renderApp } from '@/test/render-app';
 import { fillInput, pressButton, submitSignIn } from '@/test/user-actions';
 
 const SIGNED_OUT = { isSignedIn: false, records: buildBaseCase() };
