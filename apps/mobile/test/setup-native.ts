@@ -1,4 +1,17 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import 'react-native-gesture-handler/jestSetup';
+
+// Each test file loads the app into a new V8 context. Left to V8, dead contexts accumulate to 2 GB, which a worker
+// cannot free within Jest's 500 ms exit timeout. A dead context survives two collections, so the third frees it.
+const COLLECTION_COUNT = 3;
+
+setFlagsFromString('--expose-gc');
+afterAll(() => {
+  jest.clearAllMocks();
+  const collectGarbage: () => void = runInNewContext('gc');
+  for (let index = 0; index < COLLECTION_COUNT; index++) collectGarbage();
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
