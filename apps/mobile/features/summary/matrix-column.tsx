@@ -29,14 +29,13 @@ const ROW_HEIGHT = 44;
 export function MatrixColumn({ title, subtitles, totals, onPress }: MatrixColumnProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const isTotal = !onPress;
   const cells = buildMatrixCells(totals, isTotal, t, useFormatter());
-  const textWidths = Object.values(cells).flatMap(({ text, warning = '' }) => [
-    estimateTextWidth(text, typography.label.fontSize),
-    estimateTextWidth(warning, typography.caption.fontSize),
-  ]);
-  const width = Math.max(MIN_CONTENT_WIDTH, ...textWidths) * fontScale + 2 * spacing.sm;
+  const textWidths = Object.values(cells).map(({ text }) => estimateTextWidth(text, typography.label.fontSize));
+  const contentWidth = Math.max(MIN_CONTENT_WIDTH, ...textWidths) * fontScale;
+  // Half the window fits beside the row labels, so a whole column is visible with large text too.
+  const width = Math.min(contentWidth + 2 * spacing.sm, windowWidth / 2);
   const cellLabels = MATRIX_ROWS.map(({ name, labelKey }) =>
     joinDetails(`${t(labelKey)} ${cells[name].text}`, cells[name].warning),
   );
@@ -62,9 +61,9 @@ export function MatrixColumn({ title, subtitles, totals, onPress }: MatrixColumn
               {text}
             </Amount>
             {warning && (
-              <Text variant="caption" color="onWarningContainer" align="right">
+              <Amount variant="caption" color="onWarningContainer" align="right">
                 {warning}
-              </Text>
+              </Amount>
             )}
           </RowCell>
         );
