@@ -39,7 +39,12 @@ captureScreens([
   },
   { name: 'plan-editor-first', path: '/plan-editor', records: {} },
   { name: 'plan-editor-edit', path: `/plan-editor?planId=${PLAN_ID}`, records },
-  { name: 'plan-editor-duplicate-extreme', path: `/plan-editor?duplicateOfId=${PLAN_ID}`, records: extremeRecords },
+  {
+    name: 'plan-editor-duplicate-extreme',
+    path: `/plan-editor?duplicateOfId=${PLAN_ID}`,
+    records: extremeRecords,
+    prepare: (page, t) => selectOption(page, t('terms.recordTypes.field'), extremeRecords.field[0]!.name),
+  },
   {
     name: 'plan-editor-errors',
     path: '/plan-editor',

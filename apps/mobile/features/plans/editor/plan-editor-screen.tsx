@@ -67,6 +67,7 @@ function PlanForm({ edited, duplicated, presets }: PlanEditorSource & { presets:
     return t('plans.editor.newSubtitle');
   }
 
+  const siloField = <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />;
   return (
     <FormProvider {...form}>
       <Page title={edited ? t('plans.editor.editTitle') : t('plans.editor.newTitle')} subtitle={getSubtitle()}>
@@ -91,9 +92,14 @@ function PlanForm({ edited, duplicated, presets }: PlanEditorSource & { presets:
           <FieldInputs editedPlanId={edited?.plan.id} />
           <FieldRow>
             <CropField control={control} name="cropIdentity.crop" onChange={() => form.clearErrors('cropIdentity')} />
-            <SiloField control={control} name="silo" label={t('common.silo.delivery')} isOptional />
+            {crop !== 'other' && siloField}
           </FieldRow>
-          {crop === 'other' && <CropLabelField control={control} name="cropIdentity.cropLabel" />}
+          {crop === 'other' && (
+            <>
+              <CropLabelField control={control} name="cropIdentity.cropLabel" />
+              {siloField}
+            </>
+          )}
           <YieldInputs plan={plan} />
           <PriceInput planId={plan?.id} seasons={options.seasons} />
         </PageForm>
