@@ -26,7 +26,7 @@ export function useContractLink() {
     const state = store.getState();
     const newPortfolio = previewPortfolio(selectRecordTables(state), contract.seasonId, buildLinkEdits(contract));
     const { profit } = selectPortfolioBySeason(state, contract.seasonId);
-    const profitRow = buildProfitRow(t('terms.figures.profit'), profit, newPortfolio.profit, formatter);
+    const profitRow = buildProfitRow(t('terms.figures.projectedProfit'), profit, newPortfolio.profit, formatter);
     const isConfirmed = await requestConfirmation({
       title: t('contracts.link.title', { reference: contract.reference }),
       message: t('contracts.link.message', { count: planCount }),

@@ -22,7 +22,7 @@ const COLLAPSED_MONTH_COUNT = 3;
 
 export function CommodityCard({ group, season }: { group: CommodityQuotes; season: Season | undefined }) {
   const { t } = useTranslation();
-  const { formatMonth, formatDateTime, formatRandPerTonne } = useFormatter();
+  const { formatMonth, formatRandPerTonne } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const { commodity, isPlanned, quotes } = group;
 

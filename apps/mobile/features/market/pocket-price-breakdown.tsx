@@ -18,7 +18,7 @@ interface PocketPriceBreakdownProps {
 /** The SAFEX price, each deduction on its own line, and the result. */
 export function PocketPriceBreakdown({ calculation, breakEvenPrice }: PocketPriceBreakdownProps) {
   const { t } = useTranslation();
-  const { formatRand, formatRandPerTonne, formatDate, formatDateTime } = useFormatter();
+  const { formatRand, formatRandPerTonne, formatDate } = useFormatter();
   const { quote, safexPrice, pocketPrice } = calculation;
   const { basis, handling, transport, isCustomBasis, publishedBasis } = calculation.deductions;
   const margin = pocketPrice && breakEvenPrice ? calculateBreakEvenMargin(pocketPrice, breakEvenPrice) : pocketPrice;
