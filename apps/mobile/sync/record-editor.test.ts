@@ -56,6 +56,20 @@ describe('saveRecords', () => {
     ]);
   });
 
+  it.each([
+    ['keeps a field that a later release added', 'soilType', 'Loam'],
+    ['clears a known field that the edit omits', 'notes', undefined],
+  ])('%s', async (_description, fieldName, expected) => {
+    api.seedRecords({ farm: [buildFarm({ updatedAt: '2027-01-08T08:00:00.000Z', [fieldName]: 'Loam' })] });
+    await phone.syncNow();
+
+    await saveFarms({ name: 'Welgelegen' });
+    await phone.syncNow();
+
+    const storedFarm: Record<string, unknown> = { ...api.getRecords('farm')[0] };
+    expect([storedFarm.name, storedFarm[fieldName]]).toEqual(['Welgelegen', expected]);
+  });
+
   it('corrects a slow device clock by the last server time', async () => {
     phone.setClockSkew(-3_600_000);
     await phone.syncNow();

@@ -1,6 +1,13 @@
-import type { RecordChange, RecordEdit } from '@/api/records';
+import { recordFieldNames } from '@/api/generated/record-fields';
+import type { RecordChange, RecordEdit, RecordType } from '@/api/records';
 import type { DataState } from '@/store/data-state';
 import { calculateUpdatedAt } from '@/store/timestamps';
+
+/** Returns the fields that a later release added. An edit replaces the whole record, and must not drop them. */
+function pickUnknownFields(recordType: RecordType, record: object): object {
+  const knownNames: readonly string[] = recordFieldNames[recordType];
+  return Object.fromEntries(Object.entries(record).filter(([name]) => !knownNames.includes(name)));
+}
 
 /** Returns the function that adds `ownerId`, `createdAt`, `updatedAt` and `deleted` to edits. */
 export function createRecordStamper(ownerId: string) {
@@ -19,6 +26,7 @@ export function createRecordStamper(ownerId: string) {
     return edits.map(({ recordType, record: draft }) => {
       const previousRecord = data.records[recordType][draft.id];
       const record = {
+        ...(previousRecord && pickUnknownFields(recordType, previousRecord)),
         ...draft,
         ownerId,
         createdAt: previousRecord?.createdAt ?? getNextCreatedAt(correctedTimeMs),
