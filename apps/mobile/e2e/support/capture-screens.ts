@@ -56,7 +56,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
 }
 
-/** Saves each state in both languages, schemes and widths, and fails on a truncated amount or a serious axe finding. */
+/** Saves each state in both languages, schemes and widths, and fails on a crash, a truncated amount or an axe finding. */
 export function captureScreens(states: ScreenState[]): void {
   for (const { name, path, records, setUp, prepare, openMenu } of states) {
     for (const language of LANGUAGES) {
@@ -88,6 +88,7 @@ export function captureScreens(states: ScreenState[]): void {
           }
           expect.soft(await findTruncatedAmounts(page)).toEqual([]);
         }
+        await expect(page.getByText(t('common.crash.message'), { exact: true })).toBeHidden();
       });
     }
   }
