@@ -78,6 +78,8 @@ interface ChipGroupProps<Value extends string> {
   onChange: (value: Value) => void;
   /** Scrolls sideways to the screen's edges instead of wrapping. */
   isScrollable?: boolean;
+  /** Follows the last option. */
+  trailing?: ReactNode;
 }
 
 export function ChipGroup<Value extends string>({
@@ -86,6 +88,7 @@ export function ChipGroup<Value extends string>({
   value,
   onChange,
   isScrollable,
+  trailing,
 }: ChipGroupProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
@@ -103,6 +106,7 @@ export function ChipGroup<Value extends string>({
           <Chip label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
         </View>
       ))}
+      {trailing}
     </View>
   );
   if (!isScrollable) return group;

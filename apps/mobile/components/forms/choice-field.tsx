@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ChipGroup, type Option } from '../chip';
 import { FieldLayout } from './field-layout';
@@ -6,6 +7,7 @@ import type { FormFieldProps } from './form-field-props';
 type ChoiceFieldProps<Values extends FieldValues, Output, Value extends string> = FormFieldProps<Values, Output> & {
   options: Option<Value>[];
   onChange?: (value: Value) => void;
+  trailing?: ReactNode;
 };
 
 /** A single choice shown as chips. Sheets use it instead of SelectField, whose menu would open behind them on iOS. */
@@ -16,6 +18,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
   hint,
   options,
   onChange,
+  trailing,
 }: ChoiceFieldProps<Values, Output, Value>) {
   const { field, fieldState } = useController({ control, name });
   return (
@@ -23,6 +26,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
       <ChipGroup<Value>
         label={label}
         options={options}
+        trailing={trailing}
         value={field.value}
         onChange={(value) => {
           field.onChange(value);

@@ -160,6 +160,7 @@ captureScreens([
     path: newLinePath,
     records,
     async prepare(page, t) {
+      await pressButton(page, t('budget.line.moreEntries'));
       await pressByRole(page, 'radio', t('budget.line.entries.interest'));
       await fillInput(page, t('budget.line.fields.annualInterestPercent'), '11,75');
       await fillInput(page, t('budget.line.fields.interestMonthCount'), '9');

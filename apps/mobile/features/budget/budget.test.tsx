@@ -162,6 +162,7 @@ describe('cost lines', () => {
     await renderBudget(ITEMISED);
     await pressButton('Add cost');
 
+    await pressButton('More…');
     await pressByRole('radio', 'Interest');
     await fillInput('Rate per year', '12');
     await fillInput('Months', '6');

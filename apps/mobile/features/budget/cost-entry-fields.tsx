@@ -1,19 +1,25 @@
+import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CostLine, FarmInputPrice } from '@/api/records';
+import { Chip } from '@/components/chip';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { FieldMessage, FieldRow } from '@/components/forms/field-layout';
 import { CostAmountField, MIN_AMOUNT_COLUMN_WIDTH } from './cost-amount-field';
 import type { CostLineValues } from './cost-line-schema';
 import { QuantityFields } from './quantity-fields';
 
-const ENTRIES: CostLine['entry'][] = ['perHa', 'qtyPrice', 'perTonne', 'percentOfRevenue', 'interest'];
+const BASIC_ENTRIES: CostLine['entry'][] = ['perHa', 'qtyPrice'];
+const ALL_ENTRIES: CostLine['entry'][] = [...BASIC_ENTRIES, 'perTonne', 'percentOfRevenue', 'interest'];
 
 /** The choice of how a line is calculated, and the inputs of that choice. */
 export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInputPrice[] }) {
   const { t } = useTranslation();
   const { control, getValues, setValue, clearErrors } = useFormContext<CostLineValues>();
   const entry = useWatch({ control, name: 'entry' });
+  const [showsAllEntries, setShowsAllEntries] = useState(false);
+  const isExpanded = showsAllEntries || !BASIC_ENTRIES.includes(entry);
+  const entries = isExpanded ? ALL_ENTRIES : BASIC_ENTRIES;
   const hint = t(`budget.line.hints.${entry}`);
 
   function handleEntryChange(newEntry: CostLine['entry']) {
@@ -32,8 +38,9 @@ export function CostEntryFields({ inputPrices }: { inputPrices: readonly FarmInp
         control={control}
         name="entry"
         label={t('budget.line.entry')}
-        options={ENTRIES.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
+        options={entries.map((value) => ({ value, label: t(`budget.line.entries.${value}`) }))}
         onChange={handleEntryChange}
+        trailing={!isExpanded && <Chip label={t('budget.line.moreEntries')} onPress={() => setShowsAllEntries(true)} />}
       />
       {entry === 'perHa' && <CostAmountField name="perHa" unit={t('terms.units.randPerHectare')} hint={hint} isLast />}
       {entry === 'qtyPrice' && <QuantityFields inputPrices={inputPrices} />}

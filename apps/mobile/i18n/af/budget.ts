@@ -60,6 +60,7 @@ export const budget: Translations['budget'] = {
       percentOfRevenue: '% van inkomste',
       interest: 'Rente',
     },
+    moreEntries: 'Meer…',
     fields: {
       perHa: 'Bedrag per hektaar',
       qtyPerHa: 'Hoeveelheid per ha',

@@ -57,6 +57,7 @@ export const budget = {
       percentOfRevenue: '% of revenue',
       interest: 'Interest',
     },
+    moreEntries: 'More…',
     fields: {
       perHa: 'Amount per hectare',
       qtyPerHa: 'Quantity per hectare',
