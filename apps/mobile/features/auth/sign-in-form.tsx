@@ -30,8 +30,9 @@ export function SignInForm({ defaultEmail, renderLinks }: SignInFormProps) {
       <EmailField control={control} name="email" />
       <PasswordField control={control} name="password" label={t('auth.password')} {...lastInputProps} />
       <SaveButton {...submitButtonProps} />
-      <ProviderButtons />
       {renderLinks?.(getEmail)}
+      {/* Last, because they appear only when the API answers, and must not move a control under a finger. */}
+      <ProviderButtons />
     </>
   );
 }
