@@ -25,7 +25,9 @@ async function runInDatabase<Result>(databaseUrl: string, task: (connection: Con
   const serverUrl = new URL(databaseUrl);
   const databaseName = decodeURIComponent(serverUrl.pathname.slice(1));
   serverUrl.pathname = '';
+  // A backup holds values in the form that a restore inserts.
   serverUrl.searchParams.set('dateStrings', 'true');
+  serverUrl.searchParams.set('jsonStrings', 'true');
 
   const connection = await mysql.createConnection(serverUrl.href).catch((cause: unknown) => {
     throw new Error(`Cannot connect to MySQL at ${serverUrl.host}. Start it, or set TEST_DATABASE_URL.`, { cause });
