@@ -9,6 +9,7 @@ type CostLineIndex = ReadonlyMap<string, readonly CostLine[]>;
 /** An index is collected with its table. */
 const indexCache = new WeakMap<CostLineTable, CostLineIndex>();
 
+/** One pass without intermediate arrays, because every launch runs it over the largest table. */
 function buildIndex(table: CostLineTable): CostLineIndex {
   const index = new Map<string, CostLine[]>();
   for (const id in table) {
