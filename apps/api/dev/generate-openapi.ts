@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { AppModule } from '../src/app.module.js';
 import { apiErrorSchema } from '../src/common/api-error.js';
 import { parseEnvironment } from '../src/config/environment.js';
+import { createHttpAdapter } from '../src/create-application.js';
 import { MysqlPersistenceModule } from '../src/database/mysql-persistence.module.js';
 import { pushEnvelopeSchema, pushRequestSchema } from '../src/sync/sync.schemas.js';
 
@@ -18,7 +19,7 @@ function convertPushEnvelope(schema: unknown) {
 // Preview mode instantiates no provider, so nothing connects to DATABASE_URL.
 const environment = parseEnvironment({ DATABASE_URL: 'mysql://localhost/unused' });
 const appModule = AppModule.register({ environment, persistenceModule: MysqlPersistenceModule });
-const app = await NestFactory.create(appModule, { preview: true, logger: ['error'] });
+const app = await NestFactory.create(appModule, createHttpAdapter(environment), { preview: true, logger: ['error'] });
 
 const baseDocument = new DocumentBuilder()
   .setTitle('Siloplan API')

@@ -1,9 +1,8 @@
 import { networkInterfaces } from 'node:os';
 import type { INestApplication } from '@nestjs/common';
-import { ExpressAdapter } from '@nestjs/platform-express';
 import type { AppOptions } from '../src/app.module.js';
 import { type Environment, parseEnvironment } from '../src/config/environment.js';
-import { createApplication } from '../src/create-application.js';
+import { createApplication, createHttpAdapter } from '../src/create-application.js';
 import { DEMO_EMAIL, DEMO_PASSWORD, seedDemoAccount } from './demo/seed-demo-account.js';
 import { sampleQuoteFeed } from './market/sample-quote-feed.js';
 import { seedSampleBasis } from './market/seed-sample-basis.js';
@@ -32,9 +31,9 @@ export async function startDevServer({ environment, persistenceModule }: AppOpti
 
   // Imported late: on Node 20 oidc-provider prints a warning on import, which would obscure a startup error.
   const { createIdentityProvider, DEV_CLIENT_ID } = await import('./identity-provider/create-identity-provider.js');
-  const httpAdapter = new ExpressAdapter();
+  const httpAdapter = createHttpAdapter(environment);
   httpAdapter.use(PROVIDER_PATH, createIdentityProvider(issuer).callback());
-  httpAdapter.enableCors({ exposedHeaders: ['ETag'], maxAge: 600 });
+  httpAdapter.enableCors({ methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['ETag'], maxAge: 600 });
 
   const localProvider = { OIDC_ISSUER: issuer, OIDC_CLIENT_ID: DEV_CLIENT_ID, OIDC_PROVIDER_NAME: 'Local provider' };
   const quoteFeed = environment.MARKET_FEED_URL ? undefined : sampleQuoteFeed;

@@ -1,11 +1,11 @@
-import { type DynamicModule, Module, StandardSchemaValidationPipe, type Type } from '@nestjs/common';
+import { type DynamicModule, Module, type Type } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ApiErrorFilter } from './common/api-error.filter.js';
-import { ApiError, toFieldErrors } from './common/api-error.js';
 import { createLoggerModule } from './common/logging.js';
+import { RequestValidationPipe } from './common/request-validation.pipe.js';
 import { createConfigModule, type Environment } from './config/environment.js';
 import { HealthModule } from './health/health.module.js';
 import type { QuoteFeed } from './market/feed/quote-feed.js';
@@ -20,10 +20,6 @@ export interface AppOptions {
   /** Replaces the adapter that reads MARKET_FEED_URL. */
   quoteFeed?: QuoteFeed;
 }
-
-const validationPipe = new StandardSchemaValidationPipe({
-  exceptionFactory: (issues) => new ApiError('validation_failed', 'The request is invalid', toFieldErrors(issues)),
-});
 
 @Module({})
 export class AppModule {
@@ -44,7 +40,7 @@ export class AppModule {
       ],
       providers: [
         { provide: APP_FILTER, useClass: ApiErrorFilter },
-        { provide: APP_PIPE, useValue: validationPipe },
+        { provide: APP_PIPE, useValue: new RequestValidationPipe() },
       ],
     };
   }

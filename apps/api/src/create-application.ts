@@ -1,32 +1,49 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyEtag from '@fastify/etag';
 import { NestFactory } from '@nestjs/core';
-import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyServerOptions } from 'fastify';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule, type AppOptions } from './app.module.js';
+import { sendApiError } from './common/api-error.filter.js';
+import { ApiError } from './common/api-error.js';
+import type { Environment } from './config/environment.js';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 /** On a pull page, gzip level 3 takes half the time of the default, 6, for 7% more bytes. */
-const COMPRESSION_OPTIONS = { level: 3 };
+const GZIP_LEVEL = 3;
 
-/** Above the 60 s idle timeout of common proxies, so the API never closes a connection that one is about to reuse. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+/** Node's default. Fastify's is unlimited, so a request that never completes would hold its connection forever. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
+export function createHttpAdapter(environment: Environment): FastifyAdapter {
+  const serverOptions: FastifyServerOptions = {
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: environment.TRUSTED_PROXIES,
+    // Fastify's own answers to a malformed URL and during shutdown would lack the body of `apiErrorSchema`.
+    frameworkErrors: (error, _request, reply) => sendApiError(reply, new ApiError('validation_failed', error.message)),
+    return503OnClosing: false,
+  };
+  return new FastifyAdapter(serverOptions);
+}
 
 /** Builds the HTTP application. Middleware already on `httpAdapter` runs before the application's own. */
 export async function createApplication(
   options: AppOptions,
-  httpAdapter = new ExpressAdapter(),
-): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(options), httpAdapter, {
+  httpAdapter = createHttpAdapter(options.environment),
+): Promise<NestFastifyApplication> {
+  const app = await NestFactory.create<NestFastifyApplication>(AppModule.register(options), httpAdapter, {
     abortOnError: false,
+    // Fastify parses JSON itself. Nest's parsers would also accept form bodies.
     bodyParser: false,
     bufferLogs: true,
   });
   app.useLogger(app.get(Logger));
-  app.set('trust proxy', options.environment.TRUSTED_PROXY_COUNT);
-  app.use(helmet(), compression(COMPRESSION_OPTIONS));
-  app.useBodyParser('json', { limit: MAX_BODY_BYTES });
-  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.use(helmet());
+  await app.register(fastifyEtag, { weak: true });
+  await app.register(fastifyCompress, { globalDecompression: false, zlibOptions: { level: GZIP_LEVEL } });
   return app;
 }

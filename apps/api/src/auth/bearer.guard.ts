@@ -1,10 +1,10 @@
 import { type CanActivate, createParamDecorator, type ExecutionContext, Injectable, SetMetadata } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../common/api-error.js';
 import { type Principal, SessionService } from './session.service.js';
 
-type AuthenticatedRequest = Request & { principal: Principal };
+type AuthenticatedRequest = FastifyRequest & { principal: Principal };
 
 const IS_PUBLIC = Symbol('IS_PUBLIC');
 

@@ -1,5 +1,5 @@
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException, Logger } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { isTransientDatabaseError } from '../database/database-errors.js';
 import { ApiError, type ErrorCode } from './api-error.js';
 
@@ -18,14 +18,18 @@ function toApiError(exception: unknown): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
+export function sendApiError(reply: FastifyReply, { status, code, message, errors }: ApiError): void {
+  reply.status(status).send({ code, message, errors });
+}
+
 /** Gives every failure the body of `apiErrorSchema`. */
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiErrorFilter.name);
 
   catch(exception: unknown, host: ArgumentsHost): void {
-    const { status, code, message, errors } = toApiError(exception);
-    if (status >= 500) this.logger.error({ err: exception }, message);
-    host.switchToHttp().getResponse<Response>().status(status).json({ code, message, errors });
+    const apiError = toApiError(exception);
+    if (apiError.status >= 500) this.logger.error({ err: exception }, apiError.message);
+    sendApiError(host.switchToHttp().getResponse(), apiError);
   }
 }

@@ -4,6 +4,11 @@ import { feedEnvironmentShape } from '../market/feed/feed-environment.js';
 
 const DATABASE_URL_MESSAGE = 'Expected mysql://user:password@host:port/database';
 
+const addressListSchema = z
+  .string()
+  .transform((text) => text.split(',').map((address) => address.trim()))
+  .pipe(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a CIDR range').array());
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z
@@ -12,7 +17,7 @@ const environmentSchema = z
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+    TRUSTED_PROXIES: addressListSchema.optional(),
     AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(60),
     OIDC_ISSUER: z.url({ protocol: /^https$/, error: 'Expected an https:// URL' }).optional(),
     OIDC_CLIENT_ID: z.string().optional(),

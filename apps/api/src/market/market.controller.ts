@@ -3,7 +3,7 @@ import { ApiBearerAuth, ApiOkResponse } from '@nestjs/swagger';
 import { type Quote, quoteSchema, type Silo, type SiloBasis, siloBasisSchema, siloSchema } from './market.schemas.js';
 import { MarketService } from './market.service.js';
 
-/** Makes HTTP caches revalidate. Express derives the ETag from the body and answers a match with 304. */
+/** Makes HTTP caches revalidate. @fastify/etag derives the ETag from the body and answers a match with 304. */
 const CACHE_CONTROL = 'private, no-cache';
 
 @ApiBearerAuth()

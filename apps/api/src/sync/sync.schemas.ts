@@ -17,9 +17,14 @@ export const pushRequestSchema = z
   .object({ changes: z.array(changeSchema).max(MAX_PUSH_CHANGE_COUNT) })
   .meta({ id: 'PushRequest' });
 
+function isObject(value: unknown): boolean {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
 const unvalidatedChangeSchema = z.object({
   recordType: z.string().catch(''),
-  record: z.looseObject({ id: z.string().catch('') }),
+  // Unlike an object schema, this does not copy the record.
+  record: z.custom<Record<string, unknown>>(isObject, 'Expected an object'),
 });
 
 export const pushEnvelopeSchema = z.compile(

@@ -83,7 +83,8 @@ export class SyncService {
     changes.forEach((change, index) => {
       const outcome = validateChange(change, maxUpdatedAt);
       if ('errors' in outcome) {
-        results[index] = { recordType: change.recordType, id: change.record.id, status: 'rejected', ...outcome };
+        const id = typeof change.record.id === 'string' ? change.record.id : '';
+        results[index] = { recordType: change.recordType, id, status: 'rejected', ...outcome };
       } else {
         const candidates = candidatesByType.get(outcome.recordType) ?? [];
         candidates.push({ index, record: outcome.record });

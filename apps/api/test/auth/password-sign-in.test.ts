@@ -107,9 +107,9 @@ describe('failed attempt limit', () => {
 });
 
 describe('address limit', () => {
-  async function getErrorsByForwardedAddress(trustedProxyCount: number, forwardedForHeaders: string[]) {
+  async function getErrorsByForwardedAddress(trustedProxies: string[] | undefined, forwardedForHeaders: string[]) {
     const api = await startApiForTest({
-      environment: { AUTH_REQUESTS_PER_MINUTE: 1, TRUSTED_PROXY_COUNT: trustedProxyCount },
+      environment: { AUTH_REQUESTS_PER_MINUTE: 1, TRUSTED_PROXIES: trustedProxies },
     });
     const errors: string[] = [];
     for (const header of forwardedForHeaders) {
@@ -119,19 +119,25 @@ describe('address limit', () => {
   }
 
   it('ignores X-Forwarded-For without a trusted proxy', async () => {
-    const errors = await getErrorsByForwardedAddress(0, ['203.0.113.1', '203.0.113.2']);
+    const errors = await getErrorsByForwardedAddress(undefined, ['203.0.113.1', '203.0.113.2']);
+
+    expect(errors).toEqual(['401 invalid_credentials', '429 rate_limited']);
+  });
+
+  it('ignores X-Forwarded-For from a client that bypasses the trusted proxy', async () => {
+    const errors = await getErrorsByForwardedAddress(['192.0.2.1'], ['203.0.113.1', '203.0.113.2']);
 
     expect(errors).toEqual(['401 invalid_credentials', '429 rate_limited']);
   });
 
   it('counts each client of a trusted proxy separately', async () => {
-    const errors = await getErrorsByForwardedAddress(1, ['203.0.113.1', '203.0.113.2']);
+    const errors = await getErrorsByForwardedAddress(['127.0.0.1'], ['203.0.113.1', '203.0.113.2']);
 
     expect(errors).toEqual(['401 invalid_credentials', '401 invalid_credentials']);
   });
 
   it('uses only the address that the trusted proxy appended', async () => {
-    const errors = await getErrorsByForwardedAddress(1, ['203.0.113.1', '203.0.113.2, 203.0.113.1']);
+    const errors = await getErrorsByForwardedAddress(['127.0.0.1'], ['203.0.113.1', '203.0.113.2, 203.0.113.1']);
 
     expect(errors).toEqual(['401 invalid_credentials', '429 rate_limited']);
   });

@@ -9,7 +9,6 @@ describe('parseEnvironment', () => {
       HOST: '0.0.0.0',
       PORT: 3000,
       LOG_LEVEL: 'info',
-      TRUSTED_PROXY_COUNT: 0,
       AUTH_REQUESTS_PER_MINUTE: 60,
     });
   });
@@ -18,12 +17,19 @@ describe('parseEnvironment', () => {
     expect(parseEnvironment({ DATABASE_URL, PORT: '' }).PORT).toBe(3000);
   });
 
+  it('splits TRUSTED_PROXIES at commas', () => {
+    const { TRUSTED_PROXIES } = parseEnvironment({ DATABASE_URL, TRUSTED_PROXIES: '::1, 10.0.0.0/8' });
+
+    expect(TRUSTED_PROXIES).toEqual(['::1', '10.0.0.0/8']);
+  });
+
   it.each([
     ['DATABASE_URL', 'postgres://127.0.0.1/siloplan'],
     ['DATABASE_URL', 'mysql://127.0.0.1'],
     ['DATABASE_URL', 'siloplan'],
     ['PORT', '70000'],
-    ['TRUSTED_PROXY_COUNT', 'true'],
+    ['TRUSTED_PROXIES', 'true'],
+    ['TRUSTED_PROXIES', '1'],
     ['AUTH_REQUESTS_PER_MINUTE', '0'],
     ['OIDC_ISSUER', 'http://id.example'],
   ])('names %s when it is %s', (name, value) => {

@@ -97,7 +97,7 @@ describe('the production build', () => {
     const privateValues = [user.email, PASSWORD, user.accessToken, user.refreshToken, 'PRIVATE-REFERENCE', '4321.09'];
     expect(privateValues.filter((value) => apiProcess.logLines.join().includes(value))).toEqual([]);
     expect(apiProcess.logLines.map((line) => JSON.parse(line))).toContainEqual(
-      expect.objectContaining({ req: { id: 2, method: 'POST', path: '/sync/push' }, res: { statusCode: 503 } }),
+      expect.objectContaining({ req: { id: 'req-2', method: 'POST', path: '/sync/push' }, res: { statusCode: 503 } }),
     );
   });
 });
