@@ -67,12 +67,14 @@ export class SyncService {
     const changedTypes = recordTypes.filter((recordType) => (lastSyncedAtByType[recordType] ?? -Infinity) > since);
     if (changedTypes.length === 0) return { changes: [], nextCursor: cursor, hasMore: false };
 
-    const query = { recordTypes: changedTypes, since, limitPerType: PULL_LIMIT_PER_TYPE };
-    const { changes, maxSyncedAt } = await this.repository.readChangePage(ownerId, query);
-    // A record above lastSyncedAt belongs to a later push, which may also have written other types than changedTypes.
+    const query = { since, limitPerType: PULL_LIMIT_PER_TYPE };
     const lastSyncedAt = Math.max(...Object.values(lastSyncedAtByType));
-    const nextCursor = formatCursor(Math.min(maxSyncedAt, lastSyncedAt));
-    return { changes, nextCursor, hasMore: changes.length > 0 && maxSyncedAt !== lastSyncedAt };
+    const page = await this.repository.readChangePage(ownerId, { ...query, recordTypes: changedTypes });
+    // A record above lastSyncedAt belongs to a later push, which may also have written other types than changedTypes.
+    const { changes, maxSyncedAt } =
+      page.maxSyncedAt > lastSyncedAt ? await this.repository.readChangePage(ownerId, { ...query, recordTypes }) : page;
+    const hasMore = changes.length > 0 && maxSyncedAt !== lastSyncedAt;
+    return { changes, nextCursor: formatCursor(maxSyncedAt), hasMore };
   }
 
   /** `results` has an entry only at the index of each rejected change. */
