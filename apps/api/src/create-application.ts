@@ -1,4 +1,4 @@
-import fastifyCompress from '@fastify/compress';
+import fastifyCompress, { type FastifyCompressOptions } from '@fastify/compress';
 import fastifyEtag from '@fastify/etag';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -12,8 +12,13 @@ import type { Environment } from './config/environment.js';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
-/** On a pull page, gzip level 3 takes half the time of the default, 6, for 7% more bytes. */
-const GZIP_LEVEL = 3;
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  globalDecompression: false,
+  // In bytes. Covers the results of a full push, which take longer to stream through the thread pool than to compress.
+  syncThreshold: 64 * 1024,
+  // On a pull page, gzip level 3 takes half the time of the default, 6, for 7% more bytes.
+  zlibOptions: { level: 3 },
+};
 
 /** Node's default. Fastify's is unlimited, so a request that never completes would hold its connection forever. */
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -44,6 +49,6 @@ export async function createApplication(
   app.useLogger(app.get(Logger));
   app.use(helmet());
   await app.register(fastifyEtag, { weak: true });
-  await app.register(fastifyCompress, { globalDecompression: false, zlibOptions: { level: GZIP_LEVEL } });
+  await app.register(fastifyCompress, COMPRESSION_OPTIONS);
   return app;
 }
