@@ -1,4 +1,5 @@
 import type Big from 'big.js';
+import { getLineCostPerHa, isLineUsable } from './budget';
 import type { CostLineInput } from './cost-line';
 import { fromCents } from './decimal';
 import type { PlanSummary } from './plan-summary';
@@ -20,8 +21,12 @@ export function listBudgetItems({ projection, categoryCosts }: PlanSummary): Bud
     ];
   }
   // categoryCosts holds one entry for each usable line, in line order.
-  const usableLines = lineCosts.filter((lineCost) => lineCost.costPerHa);
+  const usableLines = lineCosts.filter(isLineUsable);
   const amounts = categoryCosts.map(({ cents }) => fromCents(cents));
   const amountByLine = new Map(usableLines.map((lineCost, index) => [lineCost, amounts[index]]));
-  return lineCosts.map((lineCost) => ({ ...lineCost, amount: amountByLine.get(lineCost) ?? null }));
+  return lineCosts.map((lineCost) => ({
+    costLine: lineCost.costLine,
+    costPerHa: getLineCostPerHa(lineCost),
+    amount: amountByLine.get(lineCost) ?? null,
+  }));
 }

@@ -8,6 +8,7 @@ import {
   type CostLineInput,
 } from './cost-line';
 import { sumBy, ZERO } from './decimal';
+import { fromFixedPoint, type FixedPoint } from './fixed-point';
 
 export type BudgetInput = Pick<Budget, 'mode' | 'combinedPerHa'>;
 
@@ -23,7 +24,7 @@ export type MissingInput =
 export interface LineCost {
   costLine: CostLineInput;
   /** At expected yield; `null` when the line cannot be calculated yet. */
-  costPerHa: Big | null;
+  fixedPointCostPerHa: FixedPoint | null;
 }
 
 export interface BudgetCost {
@@ -38,12 +39,24 @@ export interface BudgetCost {
 
 type PlanContext = Omit<CostLineContext, 'principalPerHa'>;
 
+export function getLineCostPerHa({ fixedPointCostPerHa }: LineCost): Big | null {
+  return fixedPointCostPerHa === null ? null : fromFixedPoint(fixedPointCostPerHa);
+}
+
+export function isLineUsable(lineCost: LineCost): boolean {
+  return lineCost.fixedPointCostPerHa !== null;
+}
+
+function sumLineCosts(lineCosts: LineCost[]): FixedPoint {
+  return lineCosts.reduce((total, lineCost) => total + (lineCost.fixedPointCostPerHa ?? 0n), 0n);
+}
+
 function buildFlatCost(costPerHa: Big, missingInputs: MissingInput[] = []): BudgetCost {
   return { costPerHa, costPerTonne: ZERO, lineCosts: [], missingInputs };
 }
 
 function listMissingInputs(lineCosts: LineCost[], totalPerHa: Big): MissingInput[] {
-  const unusableLines = lineCosts.filter(({ costPerHa }) => costPerHa === null);
+  const unusableLines = lineCosts.filter((lineCost) => !isLineUsable(lineCost));
   if (unusableLines.length === 0) return totalPerHa.eq(ZERO) ? [{ kind: 'nonZeroCost' }] : [];
 
   const missingValues = unusableLines
@@ -56,15 +69,18 @@ function listMissingInputs(lineCosts: LineCost[], totalPerHa: Big): MissingInput
 function calculateItemisedCost(costLines: readonly CostLineInput[], planContext: PlanContext): BudgetCost {
   // Without a principal the interest lines cost null, so the first pass adds up exactly the other lines.
   const context: CostLineContext = { ...planContext, principalPerHa: null };
-  const lineCosts = costLines.map((costLine) => ({ costLine, costPerHa: calculateLineCostPerHa(costLine, context) }));
-  const principalPerHa = sumBy(lineCosts, (lineCost) => lineCost.costPerHa);
+  const lineCosts = costLines.map((costLine) => ({
+    costLine,
+    fixedPointCostPerHa: calculateLineCostPerHa(costLine, context),
+  }));
+  const principalPerHa = sumLineCosts(lineCosts);
 
   const interestCosts = lineCosts.filter(({ costLine }) => costLine.entry === 'interest');
   for (const lineCost of interestCosts) {
-    lineCost.costPerHa = calculateLineCostPerHa(lineCost.costLine, { ...planContext, principalPerHa });
+    lineCost.fixedPointCostPerHa = calculateLineCostPerHa(lineCost.costLine, { ...planContext, principalPerHa });
   }
 
-  const costPerHa = principalPerHa.plus(sumBy(interestCosts, (lineCost) => lineCost.costPerHa));
+  const costPerHa = fromFixedPoint(principalPerHa + sumLineCosts(interestCosts));
   return {
     costPerHa,
     costPerTonne: sumBy(costLines, (line) => (line.entry === 'perTonne' ? (line.perTonne ?? null) : null)),

@@ -3,7 +3,8 @@ import type { Contract, CropPlan } from '@/api/records';
 import { compareText, groupBy } from './collections';
 import { getContractScope } from './contract';
 import { getCropKey } from './crop';
-import { clampToZero, sumBy, toScaledInteger, ZERO } from './decimal';
+import { clampToZero, sumBy, ZERO } from './decimal';
+import { toScaledInteger } from './fixed-point';
 import { ONE_KILOGRAM, sumContracts } from './sales';
 
 export interface AllocatedContract {

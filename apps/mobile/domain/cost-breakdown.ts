@@ -2,7 +2,8 @@ import type Big from 'big.js';
 import type { CostCategory } from '@/api/records';
 import { compareText } from './collections';
 import type { CostLineInput } from './cost-line';
-import { calculatePercent, fromCents, multiplyToCents, sumBy, toCents } from './decimal';
+import { calculatePercent, fromCents, multiplyToCents, sumBy } from './decimal';
+import { toFixedPoint } from './fixed-point';
 import type { PlanModel } from './plan-model';
 import { normaliseLabel } from './text';
 
@@ -27,17 +28,23 @@ function buildCategoryCost({ category, label }: CostLineInput, cents: bigint): C
   return { key: `other:${normaliseLabel(label)}`, category, label: label.trim() || null, cents };
 }
 
-/** Returns each usable line's cost for the whole plan. They add up to `totalCost`. */
-export function listCategoryCosts({ budgetCost, hectares }: PlanModel, totalCost: Big): CategoryCost[] {
+/** Returns each usable line's cost for the whole plan. The running total is rounded, so they add up to `totalCostCents`. */
+export function listCategoryCosts({ budgetCost, hectares }: PlanModel, totalCostCents: bigint): CategoryCost[] {
   if (budgetCost.lineCosts.length === 0)
-    return [{ key: 'combined', category: 'combined', label: null, cents: toCents(totalCost) }];
+    return [{ key: 'combined', category: 'combined', label: null, cents: totalCostCents }];
 
-  const usableLines = budgetCost.lineCosts.filter(({ costPerHa }) => costPerHa);
-  const lineCents = multiplyToCents(
-    usableLines.map(({ costPerHa }) => costPerHa!),
-    hectares,
-  );
-  return usableLines.map(({ costLine }, index) => buildCategoryCost(costLine, lineCents[index]!));
+  const fixedPointHectares = toFixedPoint(hectares);
+  const categoryCosts: CategoryCost[] = [];
+  let runningCostPerHa = 0n;
+  let previousCents = 0n;
+  for (const { costLine, fixedPointCostPerHa } of budgetCost.lineCosts) {
+    if (fixedPointCostPerHa === null) continue;
+    runningCostPerHa += fixedPointCostPerHa;
+    const runningCents = multiplyToCents(runningCostPerHa, fixedPointHectares);
+    categoryCosts.push(buildCategoryCost(costLine, runningCents - previousCents));
+    previousCents = runningCents;
+  }
+  return categoryCosts;
 }
 
 /** Adds the costs of `summaries` by category, with `other` split by label. Largest first, without zero amounts. */

@@ -3,6 +3,7 @@ import type { CostLine, FarmInputPrice } from '@/api/records';
 import { groupBy } from './collections';
 import { calculateQuantityCost } from './cost-line';
 import { roundToCent, sumBy } from './decimal';
+import { fromFixedPoint } from './fixed-point';
 import type { PlanRecords } from './plan-summary';
 import { findByName } from './text';
 
@@ -33,7 +34,7 @@ export function calculateInputTotals(
       inputPrice,
       planCount: new Set(inputUsages.map(({ plan }) => plan.id)).size,
       quantity,
-      cost: roundToCent(calculateQuantityCost(quantity, inputPrice.price, inputPrice.packSize)),
+      cost: roundToCent(fromFixedPoint(calculateQuantityCost(quantity, inputPrice.price, inputPrice.packSize))),
     };
   });
 }

@@ -1,5 +1,6 @@
 import Big, { type BigSource } from 'big.js';
-import { adjustByPercent, clampToZero, isZero, roundToCent } from './decimal';
+import { adjustByPercent, clampToZero, fromCents, isZero, multiplyToCents, roundToCent, toCents } from './decimal';
+import { toFixedPoint } from './fixed-point';
 import { calculateCostPerHa, type PlanModel } from './plan-model';
 import { calculateSales, calculateShortfall } from './sales';
 
@@ -25,6 +26,9 @@ export interface Outcome {
   contractedRevenue: Big;
   revenue: Big | null;
   profit: Big | null;
+  /** `totalCost` and `profit` as integers, which every edit adds up over a whole season. */
+  totalCostCents: bigint;
+  profitCents: bigint | null;
   shortfallTonnes: Big;
   hasShortfall: boolean;
   /** The three buy-out figures are `null` without a shortfall. */
@@ -50,9 +54,10 @@ export function calculateOutcome(model: PlanModel, scenario: Scenario = {}): Out
     : calculateSales(model.hectares.times(yieldPerHa), pricePerTonne, model.contractTotals);
 
   const costPerHa = isExpected ? model.budgetCost.costPerHa : calculateCostPerHa(model, yieldPerHa);
-  const totalCost = roundToCent(costPerHa.times(model.hectares));
+  const totalCostCents = multiplyToCents(toFixedPoint(costPerHa), toFixedPoint(model.hectares));
   const revenue = sales.revenue && roundToCent(sales.revenue);
-  const profit = revenue && model.isBudgetComplete ? revenue.minus(totalCost) : null;
+  const profitCents = revenue && model.isBudgetComplete ? toCents(revenue) - totalCostCents : null;
+  const profit = profitCents === null ? null : fromCents(profitCents);
 
   const shortfallTonnes = calculateShortfall(model.contractTotals.marketedTonnes, sales.productionTonnes);
   const buyOut = calculateBuyOut(model, shortfallTonnes, scenario.buyOutPrice);
@@ -63,10 +68,12 @@ export function calculateOutcome(model: PlanModel, scenario: Scenario = {}): Out
     productionTonnes: sales.productionTonnes,
     unsoldTonnes: sales.unsoldTonnes,
     costPerHa,
-    totalCost,
+    totalCost: fromCents(totalCostCents),
     contractedRevenue: roundToCent(sales.contractedRevenue),
     revenue,
     profit,
+    totalCostCents,
+    profitCents,
     shortfallTonnes,
     hasShortfall: buyOut !== null,
     buyOutPrice: buyOut && buyOut.price,

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type { CropPlan } from '@/api/records';
 import { calculateBudgetCost, type BudgetCost, type BudgetInput } from './budget';
 import type { CostLineInput } from './cost-line';
+import { toFixedPoint } from './fixed-point';
 import { calculateSales, sumContracts, type ContractedTonnes, type ContractTotals, type Sales } from './sales';
 
 export interface PlanInput {
@@ -30,9 +31,9 @@ export function buildPlanModel({ plan, budget, costLines, contracts }: PlanInput
   const contractTotals = sumContracts(contracts);
   const expectedSales = calculateSales(hectares.times(yieldExpected), planPrice, contractTotals);
   const budgetCost = calculateBudgetCost(budget, costLines, {
-    hectares,
-    yieldExpected,
-    expectedRevenue: expectedSales.revenue,
+    hectares: toFixedPoint(plan.hectares),
+    yieldExpected: toFixedPoint(plan.yieldExpected),
+    expectedRevenue: expectedSales.revenue && toFixedPoint(expectedSales.revenue),
   });
   const isBudgetComplete = budgetCost.missingInputs.length === 0;
   return { hectares, yieldExpected, planPrice, contractTotals, expectedSales, budgetCost, isBudgetComplete };

@@ -3,7 +3,7 @@ import type { AllocatedContract } from './contract-allocation';
 import { listCategoryCosts, type CategoryCost } from './cost-breakdown';
 import { calculateOutcome, type Outcome } from './outcome';
 import { buildPlanModel, type PlanModel } from './plan-model';
-import { projectModel, type Projection } from './projection';
+import { projectOutcome, type Projection } from './projection';
 
 /** A plan with the records that its figures depend on. It is a valid input of `calculateProjection`. */
 export interface PlanRecords {
@@ -44,11 +44,11 @@ export function summarisePlan(records: PlanRecords): PlanSummary {
     contracts,
     model,
     get projection() {
-      return (projection ??= projectModel(model));
+      return (projection ??= projectOutcome(model, expected));
     },
     pessimistic: calculateOutcome(model, { yieldPerHa: plan.yieldPessimistic }),
     expected,
     optimistic: calculateOutcome(model, { yieldPerHa: plan.yieldOptimistic }),
-    categoryCosts: listCategoryCosts(model, expected.totalCost),
+    categoryCosts: listCategoryCosts(model, expected.totalCostCents),
   };
 }

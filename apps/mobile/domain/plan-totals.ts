@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { calculatePercent, divideOrNull, sumBy } from './decimal';
+import { calculatePercent, divideOrNull, sumBy, sumCentsBy } from './decimal';
 import type { Outcome } from './outcome';
 import { isPlanComplete, type PlanSummary } from './plan-summary';
 
@@ -15,17 +15,22 @@ export interface ScenarioTotals {
   profitAfterBuyOut: Big | null;
 }
 
-export interface PlanTotals extends ScenarioTotals {
+export interface ProfitTotals extends ScenarioTotals {
   planCount: number;
   /** The plans that `profit` and `profitPerHa` exclude. */
   incompletePlanCount: number;
   hectares: Big;
   totalCost: Big;
+  profitPerHa: Big | null;
+}
+
+export interface TonneTotals {
   productionTonnes: Big;
   marketedTonnes: Big;
   percentMarketed: Big | null;
-  profitPerHa: Big | null;
 }
+
+export type PlanTotals = ProfitTotals & TonneTotals;
 
 /** Adds one scenario over `summaries`. Every scenario counts the same plans, so their profits can be compared. */
 export function calculateScenarioTotals(
@@ -36,7 +41,7 @@ export function calculateScenarioTotals(
   const countedOutcomes = summaries.filter(isPlanComplete).map(getOutcome);
   const unpricedOutcomes = countedOutcomes.filter((outcome) => outcome.profit === null);
   const hasProfit = countedOutcomes.length > 0 && unpricedOutcomes.length === 0;
-  const profit = hasProfit ? sumBy(countedOutcomes, (outcome) => outcome.profit) : null;
+  const profit = hasProfit ? sumCentsBy(countedOutcomes, (outcome) => outcome.profitCents) : null;
   const hasBuyOut = countedOutcomes.some((outcome) => outcome.hasShortfall);
   return {
     profit,
@@ -48,23 +53,32 @@ export function calculateScenarioTotals(
   };
 }
 
-/** Adds any set of plans at expected yield. */
-export function calculatePlanTotals(summaries: readonly PlanSummary[]): PlanTotals {
+export function calculateProfitTotals(summaries: readonly PlanSummary[]): ProfitTotals {
   const expectedTotals = calculateScenarioTotals(summaries, ({ expected }) => expected);
   const incompleteSummaries = summaries.filter((summary) => !isPlanComplete(summary));
   const hectares = sumBy(summaries, ({ model }) => model.hectares);
   const completeHectares = hectares.minus(sumBy(incompleteSummaries, ({ model }) => model.hectares));
-  const productionTonnes = sumBy(summaries, ({ expected }) => expected.productionTonnes);
-  const marketedTonnes = sumBy(summaries, ({ model }) => model.contractTotals.marketedTonnes);
   return {
     ...expectedTotals,
     planCount: summaries.length,
     incompletePlanCount: incompleteSummaries.length,
     hectares,
-    totalCost: sumBy(summaries, ({ expected }) => expected.totalCost),
-    productionTonnes,
-    marketedTonnes,
-    percentMarketed: calculatePercent(marketedTonnes, productionTonnes),
+    totalCost: sumCentsBy(summaries, ({ expected }) => expected.totalCostCents),
     profitPerHa: divideOrNull(expectedTotals.profit, completeHectares),
   };
+}
+
+export function calculateTonneTotals(parts: readonly Omit<TonneTotals, 'percentMarketed'>[]): TonneTotals {
+  const productionTonnes = sumBy(parts, (part) => part.productionTonnes);
+  const marketedTonnes = sumBy(parts, (part) => part.marketedTonnes);
+  return { productionTonnes, marketedTonnes, percentMarketed: calculatePercent(marketedTonnes, productionTonnes) };
+}
+
+/** Adds any set of plans at expected yield. */
+export function calculatePlanTotals(summaries: readonly PlanSummary[]): PlanTotals {
+  const planTonnes = summaries.map(({ expected, model }) => ({
+    productionTonnes: expected.productionTonnes,
+    marketedTonnes: model.contractTotals.marketedTonnes,
+  }));
+  return { ...calculateProfitTotals(summaries), ...calculateTonneTotals(planTonnes) };
 }

@@ -2,9 +2,15 @@ import type Big from 'big.js';
 import type { Contract, OverheadCost } from '@/api/records';
 import { calculateCostBreakdown, type CostBreakdownItem } from './cost-breakdown';
 import { calculateCropPositions, type CropPosition } from './crop-position';
-import { calculatePercent, sumBy } from './decimal';
+import { sumBy } from './decimal';
 import { isPlanComplete, type PlanSummary } from './plan-summary';
-import { calculatePlanTotals, calculateScenarioTotals, type PlanTotals, type ScenarioTotals } from './plan-totals';
+import {
+  calculateProfitTotals,
+  calculateScenarioTotals,
+  calculateTonneTotals,
+  type PlanTotals,
+  type ScenarioTotals,
+} from './plan-totals';
 
 /** One season over all farms. Its `marketedTonnes` add every contract, linked or not. */
 export interface Portfolio extends PlanTotals {
@@ -26,14 +32,12 @@ export function calculatePortfolio(
   contracts: readonly Contract[],
   overheads: readonly OverheadCost[],
 ): Portfolio {
-  const totals = calculatePlanTotals(summaries);
+  const totals = calculateProfitTotals(summaries);
   const cropPositions = calculateCropPositions(summaries, contracts);
-  const marketedTonnes = sumBy(cropPositions, (position) => position.marketedTonnes);
   const overheadTotal = sumBy(overheads, ({ amount }) => amount);
   return {
     ...totals,
-    marketedTonnes,
-    percentMarketed: calculatePercent(marketedTonnes, totals.productionTonnes),
+    ...calculateTonneTotals(cropPositions),
     pessimistic: calculateScenarioTotals(summaries, ({ pessimistic }) => pessimistic),
     optimistic: calculateScenarioTotals(summaries, ({ optimistic }) => optimistic),
     incompleteSummaries: summaries.filter((summary) => !isPlanComplete(summary)),

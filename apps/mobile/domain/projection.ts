@@ -34,12 +34,11 @@ function listMissingInputs({ budgetCost: { missingInputs } }: PlanModel, outcome
   return [...missingInputs, { kind: 'planPrice' }];
 }
 
-/** The second half of `calculateProjection`, for callers that project one plan in several scenarios. */
-export function projectModel(model: PlanModel, scenario?: Scenario): Projection {
+/** Adds the ratios and break-evens to an `outcome` of `model`. */
+export function projectOutcome(model: PlanModel, outcome: Outcome): Projection {
   const { isBudgetComplete } = model;
   const { marketedTonnes, averageLockedPrice } = model.contractTotals;
   const expectedTonnes = model.expectedSales.productionTonnes;
-  const outcome = calculateOutcome(model, scenario);
   const uncoveredCost =
     isBudgetComplete && averageLockedPrice ? outcome.totalCost.minus(outcome.contractedRevenue) : null;
 
@@ -59,6 +58,11 @@ export function projectModel(model: PlanModel, scenario?: Scenario): Projection 
     isComplete: outcome.profit !== null,
     missingInputs: listMissingInputs(model, outcome),
   };
+}
+
+/** The second half of `calculateProjection`, for callers that project one plan in several scenarios. */
+export function projectModel(model: PlanModel, scenario?: Scenario): Projection {
+  return projectOutcome(model, calculateOutcome(model, scenario));
 }
 
 /** Projects one plan. `scenario` defaults to the plan's expected yield and price. */

@@ -2,6 +2,7 @@ import type Big from 'big.js';
 import type { CostLine } from '@/api/records';
 import { buildCropPlan, buildItemisedInput } from '@/test/factories';
 import publications from '@/test/fixtures/published-budgets.json';
+import { getLineCostPerHa } from './budget';
 import { calculatePocketPrice } from './pocket-price';
 import { calculateProjection } from './projection';
 
@@ -97,7 +98,7 @@ it.each(sensitivityCells)(
 it.each(groblersdalBudgets)('reproduces $name to the cent with an interest line', (budget) => {
   const { lineCosts, costPerHa, profitPerHa } = calculateProjection(buildInput(budget));
 
-  expect(lineCosts.at(-1)?.costPerHa?.round(2).toNumber()).toBe(budget.expected.interest_per_ha);
+  expect(getLineCostPerHa(lineCosts.at(-1)!)?.round(2).toNumber()).toBe(budget.expected.interest_per_ha);
   expect(costPerHa.round(2).toNumber()).toBe(budget.expected.variable_cost_per_ha);
   expect(profitPerHa?.round(2).toNumber()).toBe(budget.expected.gross_margin_per_ha);
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { ListRow } from '@/components/list-row';
 import { LegendDot, StackedBar } from '@/components/stacked-bar';
-import type { LineCost } from '@/domain/budget';
+import { getLineCostPerHa, type LineCost } from '@/domain/budget';
 import { listMissingFields } from '@/domain/cost-line';
 import { describeCostFormula, getCostLineName } from '@/i18n/labels';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -12,9 +12,11 @@ import { costCategoryColors } from '@/theme/subject-colors';
 import { spacing } from '@/theme/tokens';
 import { openCostLineEditor } from './budget-routes';
 
-function CostLineRow({ costLine, costPerHa }: LineCost) {
+function CostLineRow({ lineCost }: { lineCost: LineCost }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { costLine } = lineCost;
+  const costPerHa = getLineCostPerHa(lineCost);
   const name = getCostLineName(costLine, t);
   const categoryName = t(`terms.costCategories.${costLine.category}`);
 
@@ -42,7 +44,9 @@ function CostLineRow({ costLine, costPerHa }: LineCost) {
 export function CostLineList({ lineCosts }: { lineCosts: LineCost[] }) {
   const { t } = useTranslation();
   const { formatRand } = useFormatter();
-  const segments = lineCosts.flatMap(({ costLine, costPerHa }) => {
+  const segments = lineCosts.flatMap((lineCost) => {
+    const { costLine } = lineCost;
+    const costPerHa = getLineCostPerHa(lineCost);
     if (!costPerHa?.gt(0)) return [];
     const label = `${getCostLineName(costLine, t)} ${formatRand(costPerHa)}`;
     return { key: costLine.id, value: costPerHa.toNumber(), color: costCategoryColors[costLine.category], label };
@@ -58,7 +62,7 @@ export function CostLineList({ lineCosts }: { lineCosts: LineCost[] }) {
       <View style={styles.rows}>
         {lineCosts.map((lineCost) => (
           <Fragment key={lineCost.costLine.id}>
-            <CostLineRow {...lineCost} />
+            <CostLineRow lineCost={lineCost} />
             <Divider bold style={styles.divider} />
           </Fragment>
         ))}

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getLineCostPerHa } from '@/domain/budget';
 import type { CostLineInput } from '@/domain/cost-line';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { calculateProjection } from '@/domain/projection';
@@ -25,7 +26,7 @@ export function CostLinePreview({ summary, line, schema }: CostLinePreviewProps)
   return (
     <PreviewRow
       caption={t('budget.line.budgetPreview', { amount: formatRandPerHectare(costPerHa) })}
-      value={t('budget.line.linePreview', { amount: formatRandPerHectare(lineCost?.costPerHa) })}
+      value={t('budget.line.linePreview', { amount: formatRandPerHectare(lineCost && getLineCostPerHa(lineCost)) })}
     />
   );
 }
