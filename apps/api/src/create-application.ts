@@ -14,8 +14,8 @@ const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   globalDecompression: false,
-  // In bytes. Covers the results of a full push, which take longer to stream through the thread pool than to compress.
-  syncThreshold: 64 * 1024,
+  // In bytes. Compressing a pull page blocks about as long as serialising it, and is faster than the thread pool.
+  syncThreshold: 2 * 1024 * 1024,
   // On a pull page, gzip level 3 takes half the time of the default, 6, for 7% more bytes.
   zlibOptions: { level: 3 },
 };
