@@ -28,7 +28,7 @@ function buildCategoryCost({ category, label }: CostLineInput, cents: bigint): C
   return { key: `other:${normaliseLabel(label)}`, category, label: label.trim() || null, cents };
 }
 
-/** Returns each usable line's cost for the whole plan. The running total is rounded, so they add up to `totalCostCents`. */
+/** Returns each usable line's cost for the whole plan. Rounding the running total makes them add up to the total. */
 export function listCategoryCosts({ budgetCost, hectares }: PlanModel, totalCostCents: bigint): CategoryCost[] {
   if (budgetCost.lineCosts.length === 0)
     return [{ key: 'combined', category: 'combined', label: null, cents: totalCostCents }];

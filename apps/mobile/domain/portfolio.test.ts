@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { array, assert, integer, nat, property } from 'fast-check';
 import type { CostLine } from '@/api/records';
 import {
   buildBudget,
@@ -9,6 +10,7 @@ import {
   buildPlanSummary,
 } from '@/test/factories';
 import { calculateCostBreakdown } from './cost-breakdown';
+import { sumBy } from './decimal';
 import { calculatePlanTotals } from './plan-totals';
 import { calculatePortfolio } from './portfolio';
 
@@ -149,5 +151,23 @@ describe('cost breakdown', () => {
 
     expect(summary.projection.totalCost.toNumber()).toBe(300.03);
     expect(calculateCostBreakdown([summary]).map(({ amount }) => amount.toNumber())).toEqual([150.02, 150.01]);
+  });
+
+  it('adds up to the total cost of any lines on any hectares', () => {
+    const costLine = nat(1e6).map((qtyPerHa) => ({
+      entry: 'qtyPrice' as const,
+      qtyPerHa,
+      unitPrice: 1,
+      packSize: 600,
+    }));
+    const hectares = integer({ min: 1, max: 1e9 }).map((value) => value / 10_000);
+
+    assert(
+      property(array(costLine), hectares, (lines, planHectares) => {
+        const summary = buildItemisedSummary(lines, planHectares);
+        const total = sumBy(calculateCostBreakdown([summary]), ({ amount }) => amount);
+        expect(total.toFixed()).toBe(summary.expected.totalCost.toFixed());
+      }),
+    );
   });
 });
