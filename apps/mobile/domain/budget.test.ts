@@ -39,6 +39,12 @@ describe('cost per hectare', () => {
   });
 });
 
+it('multiplies quantity by price before it divides by the pack size', () => {
+  const input = buildItemisedInput([{ entry: 'qtyPrice', qtyPerHa: 2, unitPrice: 100, packSize: 3 }]);
+
+  expect(calculateProjection(input).costPerHa.toFixed()).toBe('66.66666666666666666666');
+});
+
 it('rounds a total of exactly half a cent up when the pack price does not divide evenly', () => {
   const input = buildItemisedInput([{ entry: 'qtyPrice', qtyPerHa: 25_000, unitPrice: 4000.01, packSize: 60_000 }], {
     plan: buildCropPlan({ hectares: 6 }),
